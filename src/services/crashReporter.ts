@@ -1,0 +1,4 @@
+export interface CrashReporter {
+  /** Sends an anonymous report in the background. Never throws. */
+  reportError(error: unknown): void;
+}

@@ -1,0 +1,15 @@
+export type HapticIntent = 'selection' | 'success' | 'error';
+
+export interface Device {
+  /** Returns the preferred languages as BCP 47 tags, most preferred first. */
+  getLanguageTags(): string[];
+  getAppVersion(): string;
+  createUuid(): string;
+  playHaptic(intent: HapticIntent): void;
+  /** Prevents the screen from sleeping until the returned function is called. */
+  keepScreenAwake(): () => void;
+  openSystemSettings(): void;
+  hideSplashScreen(): void;
+  /** Reports each change between foreground and background. Returns the unsubscribe function. */
+  subscribeToAppState(listener: (isForeground: boolean) => void): () => void;
+}
