@@ -53,6 +53,8 @@ export type MeaningRecord = {
 
 export type Meaning = MeaningRecord & { collectionId: CollectionId };
 
+export type Wording = { meaning: Meaning; phrase: Phrase };
+
 export type Translation = { text: string; note: string | null };
 
 export type TextSegment = { text: string; isKeyword: boolean };
