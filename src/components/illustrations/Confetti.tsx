@@ -86,7 +86,6 @@ export function Confetti() {
 const styles = StyleSheet.create({
   overlay: {
     ...StyleSheet.absoluteFill,
-    direction: 'ltr',
     overflow: 'hidden',
     pointerEvents: 'none',
   },

@@ -1,34 +1,51 @@
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import Svg from 'react-native-svg';
 
 import { useTheme } from '../../theme/ThemeContext';
+import { ARM_SIGNALS } from './signals/armSignals';
+import { CONTROL_SIGNALS } from './signals/controlSignals';
+import { DIRECTION_SIGNALS } from './signals/directionSignals';
+import { HandImage } from './signals/HandImage';
+import { SIGNAL_CANVAS } from './signals/signalScene';
 
-export const SIGNAL_ILLUSTRATION_IDS = [
-  'signal_turn_left',
-  'signal_turn_right',
-  'signal_go_straight',
-  'signal_stop',
-  'signal_slow_down',
-  'signal_turn_around',
-  'signal_change_lane_left',
-  'signal_change_lane_right',
-  'signal_pull_over',
-  'signal_back_up',
-  'signal_all_good',
-  'signal_turn_signal_on',
-  'signal_sound_horn',
-  'signal_start_engine',
-  'signal_wipers_on',
-  'signal_lower_window',
-  'signal_arm_left',
-  'signal_arm_right',
-  'signal_arm_stop',
-];
+const SIGNAL_SCENES = { ...DIRECTION_SIGNALS, ...CONTROL_SIGNALS, ...ARM_SIGNALS };
+
+export const SIGNAL_ILLUSTRATION_IDS = Object.keys(SIGNAL_SCENES);
+
+function SvgLayer({ children }: { children: ReactElement }) {
+  const viewBox = `0 0 ${SIGNAL_CANVAS.width} ${SIGNAL_CANVAS.height}`;
+  return (
+    <Svg width="100%" height="100%" viewBox={viewBox} style={StyleSheet.absoluteFill}>
+      {children}
+    </Svg>
+  );
+}
 
 type Props = { illustrationId: string; style?: StyleProp<ViewStyle> };
 
-export function SignalPicture({ style }: Props) {
-  const backgroundColor = useTheme().primary.tint;
+/** Fills its parent's width at 4:3. An unknown `illustrationId` draws only the tinted ground. */
+export function SignalPicture({ illustrationId, style }: Props) {
+  const theme = useTheme();
+  const scene = SIGNAL_SCENES[illustrationId];
   return (
-    <View aria-hidden style={[{ width: '100%', aspectRatio: 4 / 3, backgroundColor }, style]} />
+    <View aria-hidden style={[styles.frame, { backgroundColor: theme.primary.tint }, style]}>
+      {scene?.background && <SvgLayer>{scene.background}</SvgLayer>}
+      {scene?.hands.map((hand) => (
+        <HandImage key={hand.pose} {...hand} />
+      ))}
+      {scene?.foreground && <SvgLayer>{scene.foreground}</SvgLayer>}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: {
+    width: '100%',
+    aspectRatio: SIGNAL_CANVAS.width / SIGNAL_CANVAS.height,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+});

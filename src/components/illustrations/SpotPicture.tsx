@@ -1,28 +1,32 @@
 import { View } from 'react-native';
+import Svg, { Circle, G } from 'react-native-svg';
 
-export type SpotPictureName =
-  | 'city'
-  | 'highway'
-  | 'no_results'
-  | 'no_starred'
-  | 'no_attempts'
-  | 'all_mastered'
-  | 'microphone_off'
-  | 'speech_unavailable'
-  | 'sound_off'
-  | 'paused'
-  | 'breakdown'
-  | 'storage_error'
-  | 'download'
-  | 'check_in'
-  | 'declaration'
-  | 'vehicle_check'
-  | 'opening_statement'
-  | 'drive'
-  | 'result';
+import { useTheme } from '../../theme/ThemeContext';
+import { ROAD_TEST_SPOTS } from './spot/roadTestSpots';
+import { STATE_SPOTS } from './spot/stateSpots';
+
+const SPOT_SCENES = { ...ROAD_TEST_SPOTS, ...STATE_SPOTS };
+
+export type SpotPictureName = keyof typeof SPOT_SCENES;
 
 type Props = { name: SpotPictureName; width?: number };
 
-export function SpotPicture({ width = 160 }: Props) {
-  return <View aria-hidden style={{ width, aspectRatio: 4 / 3 }} />;
+/** A 4:3 vignette with a transparent background. */
+export function SpotPicture({ name, width = 160 }: Props) {
+  const theme = useTheme();
+  const { accent, drawing } = SPOT_SCENES[name];
+  return (
+    <View aria-hidden>
+      <Svg width={width} height={(width * 3) / 4} viewBox="0 0 160 120">
+        {/* A translucent fill shows on cards and tinted panels, where the opaque tint would not. */}
+        <G fill={theme[accent].fill} fillOpacity={0.14}>
+          <Circle cx={80} cy={58} r={53} />
+          <Circle cx={21} cy={27} r={6} />
+          <Circle cx={13} cy={44} r={3} />
+          <Circle cx={145} cy={68} r={4} />
+        </G>
+        {drawing}
+      </Svg>
+    </View>
+  );
 }
