@@ -17,6 +17,7 @@ import type { PackServices } from '../services/frenchPack/packServices';
 import { deleteStagedPack, readStagedProgress } from '../services/frenchPack/stagedPack';
 
 const PROGRESS_INTERVAL_MS = 250;
+const NO_PROGRESS: PackProgress = { bytesDone: 0, bytesTotal: 0 };
 
 export type PackStatus = {
   state: PackState;
@@ -101,14 +102,9 @@ export function createPackStore(options: PackStoreOptions): PackStore {
     const progress = await readStagedProgress(fileStore);
     if (signal.aborted) return;
     const idleStatus = getIdleStatus(installedPack);
-    if (isUpToDate()) saveStatus(idleStatus);
-    else if (progress) saveStatus({ ...idleStatus, ...progress, state: 'paused', ...overrides });
-    else
-      saveStatus({
-        ...idleStatus,
-        ...(overrides && { bytesDone: 0, bytesTotal: 0 }),
-        ...overrides,
-      });
+    const hasPendingDownload = !isUpToDate() && (progress !== null || overrides !== undefined);
+    if (!hasPendingDownload) return saveStatus(idleStatus);
+    saveStatus({ ...idleStatus, state: 'paused', ...(progress ?? NO_PROGRESS), ...overrides });
   }
 
   /** Runs tasks one at a time. A task whose `signal` has aborted no longer changes the status. */
@@ -203,7 +199,7 @@ export function createPackStore(options: PackStoreOptions): PackStore {
     download() {
       const { state, isUpdateAvailable } = store.getState();
       if (state === 'downloading' || (state === 'ready' && !isUpdateAvailable)) return queue;
-      const progress = state === 'ready' && { bytesDone: 0, bytesTotal: 0 };
+      const progress = state === 'ready' ? NO_PROGRESS : {};
       return replaceTasks({ state: 'downloading', failure: null, ...progress }, runDownload);
     },
 
@@ -220,15 +216,17 @@ export function createPackStore(options: PackStoreOptions): PackStore {
         await reconcileStatus(signal);
       }),
 
-    remove: () =>
-      replaceTasks(getIdleStatus(null), async (signal) => {
+    remove() {
+      installedPack = null;
+      return replaceTasks(getIdleStatus(null), async (signal) => {
         try {
           await deleteInstalledPack(fileStore);
           await deleteStagedPack(fileStore);
         } finally {
           await reconcileStatus(signal);
         }
-      }),
+      });
+    },
 
     verify() {
       if (store.getState().state !== 'ready') return Promise.resolve();

@@ -40,8 +40,8 @@ async function rollBackInterruptedCommit(fileStore: FileStore): Promise<void> {
 }
 
 /**
- * Returns the installed pack, or null when it is absent or a phrase directory is missing. It reads
- * one file and lists one large directory, which is cheap enough for start-up.
+ * Returns the installed pack, or null when it is absent or incomplete. To stay cheap enough for
+ * start-up it checks every phrase directory, but the clips of only one phrase.
  */
 export async function loadInstalledPack(fileStore: FileStore): Promise<InstalledPack | null> {
   await rollBackInterruptedCommit(fileStore);
@@ -49,7 +49,10 @@ export async function loadInstalledPack(fileStore: FileStore): Promise<Installed
   const pack = await readJsonFile(fileStore, metadataPath, installedPackSchema);
   if (!pack) return null;
   const existingIds = new Set(await listPhraseIds(fileStore, INSTALLED_DIRECTORY));
-  return pack.phraseIds.every((phraseId) => existingIds.has(phraseId)) ? pack : null;
+  if (!pack.phraseIds.every((phraseId) => existingIds.has(phraseId))) return null;
+  const sampleIds = pack.phraseIds.slice(0, 1);
+  const missingPaths = await findMissingClipPaths(fileStore, INSTALLED_DIRECTORY, sampleIds);
+  return missingPaths.length === 0 ? pack : null;
 }
 
 export async function deleteInstalledPack(fileStore: FileStore): Promise<void> {
