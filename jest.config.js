@@ -7,6 +7,7 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   'expo',
   '@expo',
+  'fluentui-emoji',
   'lucide-react-native',
   'standard-navigation',
 ];

@@ -28,11 +28,11 @@ function CarHood() {
 
 type Props = { setting: DriveSetting; isMoving: boolean; style?: StyleProp<ViewStyle> };
 
-/** The view from the driver's seat. `style` sets the size; the horizon stays at half height. */
+/** The view from the driver's seat, sized by `style` or else filling its parent. */
 export const DriveScenery = memo(function DriveScenery({ setting, isMoving, style }: Props) {
   const scenery = SCENERIES[setting];
   return (
-    <View aria-hidden style={[styles.frame, style]}>
+    <View aria-hidden style={[styles.frame, style ?? styles.fill]}>
       <SceneryLayer>
         <Sky />
         {scenery.backdrop}
@@ -45,5 +45,6 @@ export const DriveScenery = memo(function DriveScenery({ setting, isMoving, styl
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden', pointerEvents: 'none' },
+  fill: { flex: 1 },
   hood: { position: 'absolute', bottom: -1, width: '100%', height: '12%' },
 });
