@@ -48,3 +48,9 @@ test('a picture is hidden from screen readers', () => {
 
   expect(screen.toJSON()).toMatchObject({ props: { 'aria-hidden': true } });
 });
+
+test('one action has the same picture in different sections', () => {
+  expect(serializePicture('centre_set_parking_brake')).toBe(
+    serializePicture('vehicle_check_parking_brake'),
+  );
+});

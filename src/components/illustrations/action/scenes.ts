@@ -1,4 +1,5 @@
 import { cabinScenes } from './families/cabin';
+import { crossroadsScenes } from './families/crossroads';
 import { dashboardScenes } from './families/dashboard';
 import { drivingControlScenes } from './families/drivingControls';
 import { entranceScenes } from './families/entrances';
@@ -16,6 +17,7 @@ import type { Scenes } from './scene';
 
 export const SCENES: Scenes = {
   ...cabinScenes,
+  ...crossroadsScenes,
   ...dashboardScenes,
   ...drivingControlScenes,
   ...entranceScenes,

@@ -14,7 +14,7 @@ const SIGNAL_ARROW = 'M88 51h16v-13l26 22-26 22v-13h-16z';
 function drawLitSymbol(name: SymbolName, color: string) {
   return (
     <Panel>
-      <Icon {...CENTRE} name={name} size={84} color={color} />
+      <Icon {...CENTRE} name={name} size={100} color={color} />
     </Panel>
   );
 }
@@ -28,7 +28,7 @@ function drawSwitchedOffSymbol(name: SymbolName) {
   );
 }
 
-function drawTurnSignal(litSide?: Side) {
+function drawTurnSignal(litSide: Side) {
   return (
     <Panel>
       {(['left', 'right'] as const).map((side) => (
@@ -36,7 +36,7 @@ function drawTurnSignal(litSide?: Side) {
           {side === litSide && <Circle cx={110} cy={60} r={31} fill={colors.green} opacity={0.2} />}
           {side === litSide && (
             <Stroke
-              d="M146 60h8M138 37l6-6M138 83l6 6M116 24l1-8M116 96l1 8"
+              d="M145 60h6M138 37l6-6M138 83l6 6M116 24l1-8M116 96l1 8"
               color={colors.green}
               width={3.5}
             />
@@ -44,7 +44,18 @@ function drawTurnSignal(litSide?: Side) {
           <Path d={SIGNAL_ARROW} fill={side === litSide ? colors.green : colors.unlit} />
         </Mirrored>
       ))}
-      {!litSide && <Prohibition {...CENTRE} radius={53} />}
+    </Panel>
+  );
+}
+
+function drawSignalOff() {
+  return (
+    <Panel>
+      <Path
+        d="M85 53h13v-11l21 18-21 18v-11h-13zM75 53h-13v-11l-21 18 21 18v-11h13z"
+        fill={colors.green}
+      />
+      <Prohibition {...CENTRE} radius={49} />
     </Panel>
   );
 }
@@ -85,8 +96,8 @@ export const dashboardScenes: Scenes = {
   ),
   vehicle_check_left_signal: () => drawTurnSignal('left'),
   vehicle_check_right_signal: () => drawTurnSignal('right'),
-  vehicle_check_signal_off: () => drawTurnSignal(),
-  cancel_turn_signal: () => drawTurnSignal(),
+  vehicle_check_signal_off: drawSignalOff,
+  cancel_turn_signal: drawSignalOff,
   vehicle_check_front_defroster: () => drawDefroster('car-defrost-front', WINDSHIELD),
   vehicle_check_rear_defogger: () => drawDefroster('car-defrost-rear', REAR_WINDOW),
 };

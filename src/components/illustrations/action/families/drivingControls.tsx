@@ -6,6 +6,7 @@ import { Arrow } from '../parts/arrows';
 import { BrakePedal, GearSelector, HandBrake, Panel, type Gear } from '../parts/controls';
 import { Prohibition } from '../parts/marks';
 import { Icon } from '../parts/primitives';
+import { Car } from '../parts/vehicles';
 import type { Scenes } from '../scene';
 
 function drawGear(gear: Gear) {
@@ -27,7 +28,7 @@ function drawParkingBrake(isSet: boolean) {
         color={isSet ? colors.red : colors.curb}
       />
       {!isSet && <Prohibition x={36} y={34} radius={24} />}
-      <HandBrake x={72} y={96} scale={1.1} isRaised={isSet} />
+      <HandBrake x={64} y={98} scale={1.1} isRaised={isSet} />
       <Arrow points={isSet ? '134,84 134,44' : '134,36 134,76'} width={7} />
     </Panel>
   );
@@ -36,8 +37,9 @@ function drawParkingBrake(isSet: boolean) {
 function drawBrakePedal(isPressed: boolean) {
   return (
     <Panel>
-      <BrakePedal x={62} y={62} scale={1.1} isPressed={isPressed} />
-      <Arrow points={isPressed ? '130,26 130,74' : '130,90 130,42'} width={8} />
+      <BrakePedal x={56} y={62} scale={1.1} isPressed={isPressed} />
+      <Arrow points={isPressed ? '70,12 70,38' : '94,58 94,28'} width={7} />
+      <Car x={135} y={60} scale={1.5} lights={isPressed ? 'brake' : undefined} />
     </Panel>
   );
 }

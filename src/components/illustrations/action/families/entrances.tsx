@@ -8,6 +8,7 @@ import { House, Shops, Shrubs, TestCentre } from '../parts/landmarks';
 import { CrossMark, Ordinal, StopBar } from '../parts/marks';
 import { Mirrored, Stroke } from '../parts/primitives';
 import { Asphalt, Block, CentreLine } from '../parts/roads';
+import { ParkingSign } from '../parts/signs';
 import { Car, OtherCar } from '../parts/vehicles';
 import type { Scenes } from '../scene';
 
@@ -22,7 +23,7 @@ function Driveway({ side, children }: PropsWithChildren<{ side: Side }>) {
         <Block left={69} />
         <Path d="M67 40l10 5h50v30h-50l-10 5z" fill={colors.driveway} />
         <CentreLine d="M41.5 0v120" />
-        <House x={138} y={56} scale={1.05} />
+        <House x={137} y={57} scale={0.95} />
         <Shrubs x={132} y={101} />
       </Mirrored>
       {children}
@@ -78,7 +79,7 @@ function LotExit({ children }: PropsWithChildren) {
       <CentreLine d="M0 29h160" />
       <Stroke d="M0 91h38M0 114h38M122 91h38M122 114h38" width={1.4} opacity={0.6} />
       <OtherCar x={19} y={80} angle={-90} scale={0.9} />
-      <OtherCar x={141} y={102.5} angle={90} scale={0.9} />
+      <ParkingSign x={140} y={102.5} scale={0.8} />
       {children}
     </Asphalt>
   );

@@ -55,8 +55,8 @@ function drawCompassSign(route: string, point: CompassPoint) {
 export const guideSignScenes: Scenes = {
   highway_take_401_east: () => drawCompassSign('401', 'EAST'),
   highway_take_401_west: () => drawCompassSign('401', 'WEST'),
-  highway_take_parkway_north: () => drawCompassSign('PKY', 'NORTH'),
-  highway_take_parkway_south: () => drawCompassSign('PKY', 'SOUTH'),
+  highway_take_parkway_north: () => drawCompassSign('PKWY', 'NORTH'),
+  highway_take_parkway_south: () => drawCompassSign('PKWY', 'SOUTH'),
   highway_take_qew_toronto: () =>
     drawGuideSign(
       'QEW',

@@ -5,9 +5,9 @@ import { colors } from '../colors';
 import { buildRoundedPath, mirrorX, parsePoints, type Side } from '../geometry';
 import { Arrow, GapArrow, Route } from '../parts/arrows';
 import { Shrubs } from '../parts/landmarks';
-import { StopBar, WarningMark } from '../parts/marks';
+import { HaltMark, StopBar, WarningMark } from '../parts/marks';
 import { Box, Icon, Stroke } from '../parts/primitives';
-import { Asphalt, Block, CentreLine, Roadways, StopLine, Street } from '../parts/roads';
+import { Asphalt, Block, CentreLine, Roadside, Roadways, StopLine, Street } from '../parts/roads';
 import { RailwaySign, StopSign } from '../parts/signs';
 import { Car, OtherCar, SchoolBus, Streetcar } from '../parts/vehicles';
 import type { Scenes } from '../scene';
@@ -67,12 +67,12 @@ export const hazardScenes: Scenes = {
   follow_curve_left: () => drawCurve('left'),
   follow_curve_right: () => drawCurve('right'),
   move_away_from_curb: () => (
-    <CloseStreet>
-      <Stroke d="M109 20v80" color={colors.red} width={6} />
-      <Car x={93} y={60} scale={1.3} />
-      <Arrow points="77,60 58,60" />
-      <WarningMark x={135} y={58} scale={1.15} />
-    </CloseStreet>
+    <Roadside>
+      <Stroke d="M114 20v80" color={colors.red} width={6} />
+      <Car x={98} y={60} scale={1.3} />
+      <Arrow points="82,60 66,60" />
+      <WarningMark x={139} y={58} />
+    </Roadside>
   ),
   increase_following_distance: () => (
     <CloseStreet>
@@ -100,7 +100,7 @@ export const hazardScenes: Scenes = {
     <Approach>
       <Box x={86} y={54} width={50} height={18} radius={6} color="none" outline={colors.route} />
       <Stroke d="M66 54h40" width={9} cap="butt" />
-      <Arrow points="148,54 128,54" color={colors.signRed} />
+      <HaltMark x={137} y={70} scale={1.4} />
       <StoppedCar y={86} />
     </Approach>
   ),
@@ -108,7 +108,7 @@ export const hazardScenes: Scenes = {
     <Approach>
       <StopLine d="M65 54h41" />
       <StoppedCar y={78} />
-      <StopSign x={135} y={74} scale={1.25} />
+      <StopSign x={134} y={74} scale={1.15} />
     </Approach>
   ),
   stop_with_gap_behind_car: () => (

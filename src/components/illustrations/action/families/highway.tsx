@@ -6,7 +6,7 @@ import { mirrorX, type Direction, type Side } from '../geometry';
 import { Arrow, GapArrow, Route } from '../parts/arrows';
 import { Speedometer } from '../parts/controls';
 import { CrossMark, Ordinal } from '../parts/marks';
-import { Icon, Stroke } from '../parts/primitives';
+import { Icon, Mirrored, Stroke } from '../parts/primitives';
 import { Asphalt, Block, CentreLine, LaneLine, Roadways, type Roadway } from '../parts/roads';
 import { HighwayShield, TextSign } from '../parts/signs';
 import { Car, OtherCar, Truck } from '../parts/vehicles';
@@ -70,8 +70,11 @@ function Interchange({ side, children }: PropsWithChildren<{ side: Side }>) {
       <Path d="M0 0h160v37h-160z" fill={colors.ink} opacity={0.25} />
       <Roadways roadways={[{ points: '0,14 160,14', width: 34 }]} />
       <LaneLine d="M0 15h160" />
-      <OtherCar x={26} y={23} angle={90} scale={0.7} />
-      <OtherCar x={128} y={7} angle={90} scale={0.7} />
+      <Mirrored side={side}>
+        <Path d="M127.5 42v-12h40q-15 1-15 12z" fill={colors.road} />
+        <OtherCar x={30} y={23} angle={90} scale={0.7} />
+        <OtherCar x={118} y={7} angle={90} scale={0.7} />
+      </Mirrored>
       <HighwayShield x={80} y={17} scale={0.9} />
       {children}
     </>
@@ -117,12 +120,12 @@ function drawTransfer(side: Side, text: string, color: string) {
 export const highwayScenes: Scenes = {
   highway_take_ramp_right: () => (
     <Interchange side="right">
-      <Route points="93,105 93,81 140,70 140,50" radius={24} scale={0.9} />
+      <Route points="93,105 93,81 140,70 140,34" radius={24} scale={0.9} />
     </Interchange>
   ),
   highway_take_ramp_left: () => (
     <Interchange side="left">
-      <Route points="93,105 93,84 20,71 20,50" radius={24} scale={0.9} />
+      <Route points="93,105 93,84 20,71 20,34" radius={24} scale={0.9} />
     </Interchange>
   ),
   highway_pass_entrance_ramp: () => (
@@ -164,8 +167,8 @@ export const highwayScenes: Scenes = {
       <OtherCar x={62} y={24} />
       <Stroke d="M35 81v12M43 81v12M58 43v12M66 43v12M84 88v10M92 88v10" opacity={0.5} />
       <Car x={88} y={69} />
-      <Speedometer x={116} y={29} scale={0.55} needleAngle={70} color={colors.green} />
-      <Arrow points="149,50 149,22" width={5.5} color={colors.signGreen} />
+      <Speedometer x={114} y={28} scale={0.52} needleAngle={70} color={colors.green} />
+      <Arrow points="148,48 148,22" color={colors.signGreen} />
     </Highway>
   ),
   highway_merge_when_safe: () => (

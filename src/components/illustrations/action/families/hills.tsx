@@ -63,7 +63,10 @@ function drawWheelPosition(slope: Slope, hasCurb: boolean) {
         />
         {hasCurb && <Curb d="M21-33v66" />}
         <Box width={64} height={66} radius={8} color="none" outline={colors.white} />
-        <SteeredCar x={-8} y={1} scale={1.6} wheelAngle={wheelAngle} />
+        <SteeredCar x={-8} y={9} scale={1.35} wheelAngle={wheelAngle} />
+        <Placed x={-8} y={-14} angle={Math.sign(wheelAngle) * 60}>
+          <Arrow points="0,1 0,-10" width={3.4} />
+        </Placed>
       </Placed>
     </>
   );

@@ -4,7 +4,7 @@ import { Path } from 'react-native-svg';
 import { colors } from '../colors';
 import { mirrorX, type Side } from '../geometry';
 import { Arrow, Route } from '../parts/arrows';
-import { Badge, CrossMark, Ordinal, Target } from '../parts/marks';
+import { CrossMark, Ordinal } from '../parts/marks';
 import { Box, Icon, Mirrored, Placed, Stroke } from '../parts/primitives';
 import { Asphalt, Block, CentreLine, LaneLine } from '../parts/roads';
 import { HighwayShield } from '../parts/signs';
@@ -32,7 +32,7 @@ function ThreeLanes({ isHighway, children }: PropsWithChildren<{ isHighway?: boo
       <Block left={130} />
       <CentreLine d="M32 0v120" />
       <LaneLine d="M64 0v120M96 0v120" />
-      {isHighway && <HighwayShield x={145.5} y={22} scale={0.9} />}
+      {isHighway && <HighwayShield x={145} y={24} scale={0.8} />}
       {children}
     </Asphalt>
   );
@@ -41,7 +41,7 @@ function ThreeLanes({ isHighway, children }: PropsWithChildren<{ isHighway?: boo
 function KeepLane({ x }: { x: number }) {
   return (
     <>
-      <Target x={x} y={60} width={26} height={140} />
+      <Stroke d={`M${x} 0v120`} color={colors.blue} width={28} opacity={0.3} />
       <Route points={`${x},101 ${x},20`} />
     </>
   );
@@ -89,7 +89,7 @@ function drawChangeAndReturn(side: Side) {
   );
 }
 
-/** Replaces the outer lane with grass. `edge` runs from the canvas edge to the road's own curb. */
+/** Replaces a lane with grass: `edge` is the new curb, and `closure` completes its outline. */
 function Taper({ side, edge, closure }: { side: Side; edge: string; closure: string }) {
   return (
     <>
@@ -194,9 +194,7 @@ export const laneScenes: Scenes = {
   ),
   pass_cyclist_ahead: () => (
     <TwoLanes>
-      <Badge x={108} y={42} scale={1.9} color={colors.signGreen}>
-        <Icon name="bike" y={-0.5} size={15} />
-      </Badge>
+      <Icon name="bike" x={102} y={42} size={38} />
       <Route points="100,104 100,84 60,70 60,17" />
     </TwoLanes>
   ),

@@ -29,12 +29,12 @@ function drawShoulderCheck(side: Side) {
     <Asphalt>
       <Car x={80} y={44} scale={2.4} />
       <Placed {...head} angle={side === 'right' ? 132 : -132}>
-        <Path d="M0 0-28-70q28-12 56 0z" fill={colors.route} opacity={0.5} />
+        <Path d="M0 0-28-70q28-12 56 0z" fill={colors.route} opacity={0.9} />
         <Path d="M-3-7l3-5 3 5z" fill={colors.skin} />
         <Circle r={8} fill={colors.skin} />
         <Path d="M-8.3-2a8.5 8.5 0 1 0 16.6 0q-8.3 3-16.6 0z" fill={colors.ink} />
       </Placed>
-      <Icon name="eye" x={mirrorX(115, side) - 8} y={86} size={30} />
+      <Icon name="eye" x={mirrorX(115, side) - 8} y={86} size={28} color={colors.ink} />
     </Asphalt>
   );
 }
@@ -42,12 +42,13 @@ function drawShoulderCheck(side: Side) {
 export const manoeuvreScenes: Scenes = {
   three_point_turn: () => (
     <Street left={14} right={146}>
-      <Route points="126,101 126,60 96,22 32,22" radius={40} />
-      <Arrow points="34,38 84,38 112,44 128,44" isReversing />
-      <Arrow points="104,62 38,62 38,100" radius={30} />
-      <Ordinal x={124} y={18} value={1} scale={0.75} />
-      <Ordinal x={24} y={48} value={2} scale={0.75} />
-      <Ordinal x={62} y={88} value={3} scale={0.75} />
+      <Route points="128,101 128,64 30,64" radius={34} />
+      <Arrow points="24,46 78,44 126,17" radius={40} isReversing />
+      <Stroke d="M72 56q-7 7-10 16" color={colors.road} width={11} />
+      <Arrow points="126,36 58,54 58,102" radius={44} />
+      <Ordinal x={102} y={84} value={1} scale={0.8} />
+      <Ordinal x={48} y={28} value={2} scale={0.8} />
+      <Ordinal x={36} y={98} value={3} scale={0.8} />
     </Street>
   ),
   make_u_turn: () => (
@@ -77,7 +78,7 @@ export const manoeuvreScenes: Scenes = {
     <Asphalt>
       <Path d="M108 0h52v120h-52z" fill={colors.grass} />
       <Stroke d="M108-4v130" color={colors.concrete} width={12} dash="24 1.5" />
-      <SteeredCar x={68} y={70} angle={14} scale={2.3} wheelAngle={20} />
+      <SteeredCar x={64} y={66} angle={14} scale={2.3} wheelAngle={20} />
       <CrossMark x={114} y={48} scale={1.5} />
     </Asphalt>
   ),

@@ -4,8 +4,8 @@ import { G } from 'react-native-svg';
 import { colors } from '../colors';
 import type { Side } from '../geometry';
 import { Route } from '../parts/arrows';
-import { LampPost } from '../parts/landmarks';
-import { CrossMark, Prohibition, StopBar, Target } from '../parts/marks';
+import { LampPost, Shrubs } from '../parts/landmarks';
+import { Prohibition, StopBar, Target } from '../parts/marks';
 import { Label, Mirrored, Stroke } from '../parts/primitives';
 import { Asphalt, Block } from '../parts/roads';
 import { ParkingSign } from '../parts/signs';
@@ -13,6 +13,7 @@ import { Car, OtherCar } from '../parts/vehicles';
 import type { Scenes } from '../scene';
 
 const SPACE_Y = 34;
+const CAR_SCALE = 1.2;
 
 /** Spaces across the top, at x = 20, 50, 80, 110 and 140. */
 function Row({ occupiedXs = [], children }: PropsWithChildren<{ occupiedXs?: number[] }>) {
@@ -21,7 +22,7 @@ function Row({ occupiedXs = [], children }: PropsWithChildren<{ occupiedXs?: num
       <Stroke d="M4.2 34h160" width={46} dash="1.6 28.4" opacity={0.7} />
       <Block bottom={10} />
       {occupiedXs.map((x) => (
-        <OtherCar key={x} x={x} y={SPACE_Y} />
+        <OtherCar key={x} x={x} y={SPACE_Y} scale={CAR_SCALE} />
       ))}
       {children}
     </Asphalt>
@@ -44,7 +45,7 @@ function drawRowRoute(points: string, isReversing: boolean, hasTarget: boolean) 
   return (
     <Row occupiedXs={[50, 110]}>
       {hasTarget && <Target x={80} y={SPACE_Y} />}
-      <Route points={points} isReversing={isReversing} radius={26} />
+      <Route points={points} isReversing={isReversing} radius={26} scale={CAR_SCALE} />
     </Row>
   );
 }
@@ -54,13 +55,14 @@ function drawSideParking(side: Side, isReversing: boolean) {
   return (
     <Aisle>
       <Mirrored side={side}>
-        <OtherCar x={28} y={15} angle={-90} />
-        <OtherCar x={132} y={105} angle={90} />
+        <OtherCar x={28} y={15} angle={-90} scale={CAR_SCALE} />
+        <OtherCar x={132} y={105} angle={90} scale={CAR_SCALE} />
         <Target x={132} y={spaceY} angle={90} />
         <Route
           points={`80,${isReversing ? 21 : 99} 80,${spaceY} 132,${spaceY}`}
           isReversing={isReversing}
           radius={28}
+          scale={CAR_SCALE}
         />
       </Mirrored>
     </Aisle>
@@ -74,18 +76,13 @@ export const parkingLotScenes: Scenes = {
   reverse_out_of_space: () => drawRowRoute('80,34 80,94 28,94', true, false),
   forward_park_between_cars: () => drawRowRoute('24,94 80,94 80,34', false, true),
   reverse_park_between_cars: () => drawRowRoute('136,94 80,94 80,34', true, true),
-  centre_park_forward: () => drawRowRoute('80,100 80,34', false, true),
-  centre_park_reverse: () => drawRowRoute('80,100 80,34', true, true),
-  centre_leave_space: () => (
-    <Row occupiedXs={[50]}>
-      <Route points="80,34 80,98" isReversing />
-      <CrossMark x={106} y={26} />
-    </Row>
-  ),
+  centre_park_forward: () => drawRowRoute('80,98 80,34', false, true),
+  centre_park_reverse: () => drawRowRoute('80,98 80,34', true, true),
+  centre_leave_space: () => drawRowRoute('80,34 80,98', true, false),
   centre_stop_without_parking: () => (
     <Aisle>
       <StopBar x={80} y={50} width={40} />
-      <Car x={80} y={78} scale={1.15} lights="brake" />
+      <Car x={80} y={78} scale={CAR_SCALE} lights="brake" />
       {[27, 133].map((x) => (
         <G key={x}>
           <ParkingSign x={x} y={45} />
@@ -102,8 +99,10 @@ export const parkingLotScenes: Scenes = {
   centre_park_end_of_row: () => (
     <Row>
       <Block left={126} />
+      <Shrubs x={144} y={34} />
+      <OtherCar x={20} y={SPACE_Y} scale={CAR_SCALE} />
       <Target x={110} y={SPACE_Y} />
-      <Route points="22,94 110,94 110,34" radius={26} />
+      <Route points="22,94 110,94 110,34" radius={26} scale={CAR_SCALE} />
     </Row>
   ),
   centre_park_beside_light_pole: () => (
@@ -111,7 +110,7 @@ export const parkingLotScenes: Scenes = {
       <Block left={97} right={137} bottom={74} />
       <LampPost x={118} y={38} />
       <Target x={80} y={SPACE_Y} />
-      <Route points="24,94 80,94 80,34" radius={26} />
+      <Route points="24,94 80,94 80,34" radius={26} scale={CAR_SCALE} />
     </Row>
   ),
   centre_park_numbered_space: () => (
@@ -120,7 +119,7 @@ export const parkingLotScenes: Scenes = {
       <Label x={50} y={SPACE_Y} text={4} size={18} color={colors.otherCar} />
       <Label x={80} y={SPACE_Y} text={5} size={28} />
       <Label x={110} y={SPACE_Y} text={6} size={18} color={colors.otherCar} />
-      <Route points="24,98 80,98 80,68" radius={26} />
+      <Route points="24,98 80,98 80,68" radius={26} scale={CAR_SCALE} />
     </Row>
   ),
 };

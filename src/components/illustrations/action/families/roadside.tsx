@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { colors } from '../colors';
 import { Arrow, Route } from '../parts/arrows';
 import { ElectricalBox, LampPost, RecyclingBin, Shrubs, Tree } from '../parts/landmarks';
-import { Badge, CrossMark, StopBar, Target } from '../parts/marks';
+import { Badge, CrossMark, HaltMark, StopBar, Target } from '../parts/marks';
 import { Icon, Stroke } from '../parts/primitives';
 import { Roadside } from '../parts/roads';
 import { ParkingSign } from '../parts/signs';
@@ -16,6 +16,7 @@ function drawPullOver(landmark?: ReactElement) {
   return (
     <Roadside>
       <Target x={98} y={34} />
+      <StopBar x={98} y={10} width={24} />
       <Route points="62,102 62,78 98,58 98,35" />
       {landmark}
     </Roadside>
@@ -47,8 +48,9 @@ export const roadsideScenes: Scenes = {
   pull_over_ahead_of_parked_car: () => (
     <Roadside>
       <OtherCar x={98} y={88} />
-      <Target x={98} y={26} />
-      <Route points="62,102 62,64 98,46 98,26" />
+      <Target x={98} y={34} />
+      <StopBar x={98} y={10} width={24} />
+      <Route points="62,102 62,70 98,54 98,35" />
     </Roadside>
   ),
   parallel_park: () => drawParallelPark(false),
@@ -81,17 +83,15 @@ export const roadsideScenes: Scenes = {
     <Roadside>
       <Stroke d="M56 90v26M68 90v26" color={colors.ink} width={4} />
       <Car x={62} y={76} scale={1.15} lights="brake" />
-      <Badge x={62} y={29} scale={2} color={colors.signRed}>
-        <Icon name="hand-back-right" size={13} />
-      </Badge>
+      <HaltMark x={62} y={29} scale={2} />
       <Stroke d="M137 18v26M137 57v.1" color={colors.signRed} width={9} />
     </Roadside>
   ),
   stop_for_emergency_vehicle: () => (
     <Roadside>
-      <Ambulance x={62} y={99} scale={0.95} />
+      <Ambulance x={64} y={99} scale={0.9} />
       <StopBar x={98} y={8} width={24} />
-      <Route points="68,60 68,44 98,42 98,26" scale={0.9} />
+      <Route points="74,60 98,40 98,25" scale={0.9} />
     </Roadside>
   ),
   pull_up_a_little: () => (

@@ -35,10 +35,10 @@ function drawCityLimit(limit: number) {
 function drawHighwayLimit(limit: number) {
   return (
     <>
-      <Horizon postXs={[112]} />
-      <Path d="M34 95h14l50 25h-110z" fill={colors.road} />
-      <Stroke d="M39 96l-15 24M43 96l17 24" width={1.4} dash="5 4" opacity={0.7} />
-      <HighwayShield x={38} y={54} scale={1.3} />
+      <Horizon postXs={[22, 112]} />
+      <Path d="M50 94h14l44 26h-96z" fill={colors.road} />
+      <Stroke d="M55 95l-12 25M59 95l15 25" width={1.4} dash="5 4" opacity={0.7} />
+      <HighwayShield x={22} y={56} scale={1.1} />
       <SpeedSign x={112} y={52} scale={1.1} limit={limit} />
     </>
   );

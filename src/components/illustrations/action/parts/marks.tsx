@@ -3,7 +3,7 @@ import { Circle, Path, Rect } from 'react-native-svg';
 
 import { colors } from '../colors';
 import type { Placement, Point } from '../geometry';
-import { Box, Label, Placed, Stroke } from './primitives';
+import { Box, Icon, Label, Placed, Stroke } from './primitives';
 
 type BadgeProps = PropsWithChildren<Placement & { color: string }>;
 
@@ -28,6 +28,14 @@ export function CheckMark(placement: Placement) {
   return (
     <Badge {...placement} color={colors.foliage}>
       <Stroke d="M-5 .5l3.5 3.5 6.5-7.5" width={3} />
+    </Badge>
+  );
+}
+
+export function HaltMark(placement: Placement) {
+  return (
+    <Badge {...placement} color={colors.signRed}>
+      <Icon name="hand-back-right" size={13} />
     </Badge>
   );
 }

@@ -21,10 +21,11 @@ export function Mirrored({ side, children }: PropsWithChildren<{ side: Side }>) 
   return <G transform={`translate(${CANVAS_WIDTH} 0) scale(-1 1)`}>{children}</G>;
 }
 
+/** Extends past the canvas, so that antialiasing lets no lower layer show at the edges. */
 export function Backdrop({ color, children }: PropsWithChildren<{ color: string }>) {
   return (
     <>
-      <Rect width={CANVAS_WIDTH} height={CANVAS_HEIGHT} fill={color} />
+      <Rect x={-1} y={-1} width={CANVAS_WIDTH + 2} height={CANVAS_HEIGHT + 2} fill={color} />
       {children}
     </>
   );

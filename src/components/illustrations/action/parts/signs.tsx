@@ -18,6 +18,17 @@ export function StopSign({ scale = 1, ...position }: Placement) {
   );
 }
 
+export function YieldSign(placement: Placement) {
+  const triangle = 'M-18-14h36L0 17z';
+  return (
+    <Placed {...placement}>
+      <Path d={triangle} fill={colors.white} />
+      <Stroke d={triangle} width={9} />
+      <Stroke d={triangle} color={colors.signRed} width={6} />
+    </Placed>
+  );
+}
+
 const LAMP_OFFSETS = { red: -13, amber: 0, green: 13 };
 
 type TrafficLightProps = Placement & { litLamp?: 'red' | 'green'; isFlashing?: boolean };
@@ -96,7 +107,7 @@ export function HighwayShield({ route, ...placement }: Placement & { route?: str
         strokeLinejoin="round"
       />
       {route ? (
-        <Label y={1} text={route} size={9.5} color={colors.ink} />
+        <Label y={1} text={route} size={28 / route.length} color={colors.ink} />
       ) : (
         <Icon name="highway" y={1} size={17} color={colors.ink} />
       )}

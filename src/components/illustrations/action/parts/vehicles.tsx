@@ -7,7 +7,7 @@ import { Box, Placed, Stroke } from './primitives';
 export const CAR_LENGTH = 29;
 
 const BODY = 'M-8-8q0-6.5 6-6.5h4q6 0 6 6.5v18q0 4.5-4.5 4.5h-7q-4.5 0-4.5-4.5z';
-const MIRRORS = 'M-10-4.2l2-.8M10-4.2l-2-.8';
+const MIRRORS = 'M-9.4-3.6l1.2-.5M9.4-3.6l-1.2-.5';
 export const WINDSHIELD = 'M-6-5.5q6-3 12 0l-1.2 5q-4.8-1.4-9.6 0z';
 export const REAR_WINDOW = 'M-4.8 7.5q4.8 1 9.6 0l.7 3.2q-5.5 1.6-11 0z';
 
@@ -45,10 +45,11 @@ export function OtherCar(placement: Placement) {
 export function SteeredCar({ wheelAngle, ...placement }: Placement & { wheelAngle: number }) {
   return (
     <Placed {...placement}>
+      <Stroke d="M-8.5 6v5M8.5 6v5" color={colors.curb} width={3.6} />
       <Car x={0} y={0} />
       {[-9, 9].map((x) => (
         <Placed key={x} x={x} y={-8} angle={wheelAngle}>
-          <Box width={4.8} height={12} radius={2} color={colors.route} outline={colors.ink} />
+          <Box width={4.4} height={11} radius={1.4} color={colors.route} />
         </Placed>
       ))}
     </Placed>
@@ -72,7 +73,8 @@ export function Ambulance(placement: Placement) {
       <Circle cy={-5} r={19} fill={colors.red} opacity={0.3} />
       <Box width={21} height={40} radius={5} color={colors.white} />
       <Path d="M-8-14q8-3 16 0l-1 5h-14z" fill={colors.ink} />
-      <Stroke d="M-7-5h14M0 3v12M-6 9h12" color={colors.signRed} width={4} cap="butt" />
+      <Stroke d="M-7-5h14" color={colors.signRed} width={4} cap="butt" />
+      <Stroke d="M0 2v14M-6 5.5l12 7M6 5.5l-12 7" color={colors.signBlue} width={3.4} cap="butt" />
       <Stroke d="M-14-5h-6M14-5h6M-14-11l-4-4M14-11l4-4M-14 1l-4 4M14 1l4 4" color={colors.red} />
     </Placed>
   );
