@@ -1,0 +1,5 @@
+import type { Clock } from '../services/clock';
+
+export function createSystemClock(): Clock {
+  return { getTimestamp: () => Date.now() };
+}

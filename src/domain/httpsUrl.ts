@@ -1,0 +1,3 @@
+export function isHttpsUrl(text: string | null | undefined): text is string {
+  return /^https:\/\/[^\s/?#]+\S*$/.test(text ?? '');
+}

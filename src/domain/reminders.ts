@@ -1,0 +1,17 @@
+import { addDays, toTimestamp, type LocalDate } from './localDate';
+
+/** iOS keeps at most 64 pending notifications per app. */
+export const REMINDER_DAY_COUNT = 30;
+
+/** iOS rejects a trigger whose instant has passed by the time it is registered. */
+const MINIMUM_LEAD_TIME_MS = 5000;
+
+/** Returns the instants of `time` (`HH:mm`, local) on each day from `firstDate`, minus past ones. */
+export function getReminderTimestamps(
+  { time, firstDate }: { time: string; firstDate: LocalDate },
+  currentTimestamp: number,
+): number[] {
+  return Array.from({ length: REMINDER_DAY_COUNT }, (_, dayIndex) =>
+    toTimestamp(addDays(firstDate, dayIndex), time),
+  ).filter((timestamp) => timestamp >= currentTimestamp + MINIMUM_LEAD_TIME_MS);
+}
