@@ -1,0 +1,71 @@
+import { distance } from 'fastest-levenshtein';
+
+import { replaceWords } from './replaceWords';
+
+/** Spellings of the same words. */
+const SPELLING_VARIANTS = {
+  '400': 'four hundred',
+  alright: 'all right',
+  backup: 'back up',
+  birthdate: 'birth date',
+  cancelled: 'canceled',
+  carpool: 'car pool',
+  centre: 'center',
+  "centre's": "center's",
+  colour: 'color',
+  crossover: 'cross over',
+  curbside: 'curb side',
+  downhill: 'down hill',
+  drivetest: 'drive test',
+  handbrake: 'hand brake',
+  hov: 'h o v',
+  kilometres: 'kilometers',
+  licence: 'license',
+  manoeuvre: 'maneuver',
+  ok: 'okay',
+  onto: 'on to',
+  practise: 'practice',
+  qew: 'q e w',
+  reenter: 're enter',
+  seatbelt: 'seat belt',
+  streetcar: 'street car',
+  uphill: 'up hill',
+};
+
+/** Words with identical phonemes, which no recording can distinguish. */
+const HOMOPHONES = {
+  break: 'brake',
+  breaks: 'brakes',
+  four: 'for',
+  hear: 'here',
+  know: 'no',
+  their: 'there',
+  too: 'to',
+  two: 'to',
+  won: 'one',
+  write: 'right',
+  "you're": 'your',
+};
+
+export function normalizeWords(text: string): string[] {
+  const respelledText = replaceWords(text.toLowerCase(), SPELLING_VARIANTS);
+  const words = replaceWords(respelledText, HOMOPHONES).replace(/'s\b/g, 's');
+  return words.match(/[\p{L}\d']+/gu) ?? [];
+}
+
+/** Returns the minimum number of word substitutions, insertions and deletions. */
+export function countWordErrors(expectedWords: string[], actualWords: string[]): number {
+  // The library compares strings, so each distinct word becomes one character.
+  const vocabulary = [...expectedWords, ...actualWords];
+  const encodeWords = (words: string[]) =>
+    String.fromCharCode(...words.map((word) => vocabulary.indexOf(word)));
+  return distance(encodeWords(expectedWords), encodeWords(actualWords));
+}
+
+/** True if "left" replaced "right" or the reverse. A direction that is only lost or added is not. */
+export function hasSwappedDirection(expectedWords: string[], actualWords: string[]): boolean {
+  const isDirection = (word: string) => word === 'left' || word === 'right';
+  const expected = expectedWords.filter(isDirection);
+  const actual = actualWords.filter(isDirection);
+  return countWordErrors(expected, actual) > Math.abs(expected.length - actual.length);
+}
