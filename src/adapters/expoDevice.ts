@@ -4,7 +4,7 @@ import { NotificationFeedbackType, notificationAsync, selectionAsync } from 'exp
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import { hide } from 'expo-splash-screen';
-import { Linking } from 'react-native';
+import { AccessibilityInfo, Linking } from 'react-native';
 
 import type { Device, HapticIntent } from '../services/device';
 import { subscribeToAppState } from './appState';
@@ -32,6 +32,7 @@ export function createExpoDevice(): Device {
       ignoreRejection(activateKeepAwakeAsync(tag));
       return () => ignoreRejection(deactivateKeepAwake(tag));
     },
+    moveAccessibilityFocus: (element) => AccessibilityInfo.sendAccessibilityEvent(element, 'focus'),
     openSystemSettings: () => ignoreRejection(Linking.openSettings()),
     hideSplashScreen: () => hide(),
     subscribeToAppState,

@@ -19,6 +19,9 @@ import {
 
 export const CONTENT_VERSION = bundle.contentVersion;
 
+export const SAMPLE_PHRASE_ID = 'turn_left_at_lights_1';
+export const REPEAT_REQUEST_PHRASE_ID = 'say_repeat_1';
+
 // The content tests validate these files, so they are not parsed again on the phone.
 const RECORDS = {
   before_you_drive: beforeYouDrive,

@@ -67,7 +67,12 @@ export function readFinishedAttempts(database: Database, query: AttemptQuery): A
       `${SELECT_ATTEMPTS}
        WHERE ${mode ? 'mode = ? AND' : ''} finished_at IS NOT NULL AND (finished_at, id) < (?, ?)
        ORDER BY finished_at DESC, id DESC LIMIT ?`,
-      [...(mode ? [mode] : []), after?.finishedAt ?? Number.MAX_SAFE_INTEGER, after?.id ?? '', limit],
+      [
+        ...(mode ? [mode] : []),
+        after?.finishedAt ?? Number.MAX_SAFE_INTEGER,
+        after?.id ?? '',
+        limit,
+      ],
     )
     .map(toAttempt);
 }

@@ -71,6 +71,10 @@ export function getPlainText(phrase: Phrase, language: TestLanguage): string {
   return getMarkedText(phrase, language).replace(/[[\]]/g, '');
 }
 
+export function quoteText(text: string, language: TestLanguage): string {
+  return language === 'fr' ? `«\u00A0${text}\u00A0»` : `“${text}”`;
+}
+
 export function splitKeywords(markedText: string): TextSegment[] {
   return markedText
     .split(/[[\]]/)

@@ -14,7 +14,8 @@ export type Lesson = {
 /** Plans the next lesson from `instructions`, which are in route order. */
 export function planLesson(instructions: readonly Meaning[], progressMap: ProgressMap): Lesson {
   const getProgress = (phrase: Phrase) => progressMap.get(phrase.id) ?? INITIAL_PROGRESS;
-  const isMet = (phrase: Phrase) => getProgress(phrase).seenCount > 0 || getProgress(phrase).isKnown;
+  const isMet = (phrase: Phrase) =>
+    getProgress(phrase).seenCount > 0 || getProgress(phrase).isKnown;
   const sortByLastSeen = (wordings: Wording[]) =>
     wordings.sort(
       (first, second) =>
@@ -36,7 +37,10 @@ export function planLesson(instructions: readonly Meaning[], progressMap: Progre
   const misses = sortByLastSeen(wordings.filter(({ phrase }) => isRecentMiss(getProgress(phrase))));
 
   const cards = takeDistinctMeanings(candidates, LESSON_CARD_COUNT);
-  const quizWordings = takeDistinctMeanings([...cards, ...misses], cards.length + REVIEW_ITEM_COUNT);
+  const quizWordings = takeDistinctMeanings(
+    [...cards, ...misses],
+    cards.length + REVIEW_ITEM_COUNT,
+  );
   return { cards, quizPhraseIds: quizWordings.map(({ phrase }) => phrase.id) };
 }
 

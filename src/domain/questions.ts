@@ -15,6 +15,8 @@ export type QuestionSource = {
   /** Every meaning that the learner's level shows, in route order. */
   meanings: readonly Meaning[];
   progressMap: ProgressMap;
+  /** Phrases that an outdated French pack has no clips for. */
+  unplayablePhraseIds?: readonly string[];
   random: RandomSource;
 };
 
@@ -39,10 +41,12 @@ export function drawQuestions(
   count: number,
   isPhraseAllowed: (phrase: Phrase) => boolean = () => true,
 ): Question[] {
-  const { progressMap, random } = source;
+  const { progressMap, random, unplayablePhraseIds = [] } = source;
   const wordings = candidates.flatMap((meaning) =>
     sampleWeighted(
-      meaning.phrases.filter(isPhraseAllowed),
+      meaning.phrases.filter(
+        (phrase) => isPhraseAllowed(phrase) && !unplayablePhraseIds.includes(phrase.id),
+      ),
       1,
       (phrase) => getSelectionWeight(meaning, phrase, progressMap),
       random,

@@ -44,6 +44,7 @@ export function drawReplacement(
     ({ sortOrder }) =>
       sortOrder >= getNeighborSortOrder(-1) && sortOrder <= getNeighborSortOrder(1),
   );
-  const candidates = [inOrder, unheard].find((meanings) => meanings.length > 0) ?? available;
-  return drawQuestions(source, candidates, 1)[0]!;
+  return [inOrder, unheard, available].flatMap((meanings) =>
+    drawQuestions(source, meanings, 1),
+  )[0]!;
 }

@@ -1,3 +1,5 @@
+import type { HostInstance } from 'react-native';
+
 export type HapticIntent = 'selection' | 'success' | 'error';
 
 export interface Device {
@@ -8,6 +10,8 @@ export interface Device {
   playHaptic(intent: HapticIntent): void;
   /** Prevents the screen from sleeping until the returned function is called. */
   keepScreenAwake(): () => void;
+  /** Moves the screen reader's focus to `element`. */
+  moveAccessibilityFocus(element: HostInstance): void;
   openSystemSettings(): void;
   hideSplashScreen(): void;
   /** Reports each change between foreground and background. Returns the unsubscribe function. */

@@ -1,0 +1,30 @@
+import Info from 'lucide-react-native/icons/info';
+import { useTranslation } from 'react-i18next';
+
+import { MEANING_LANGUAGES, type MeaningLanguage, type TestLanguage } from '../../domain/languages';
+import { isMeaningLanguageAllowed } from '../../domain/profile';
+import { Notice } from '../ui/Notice';
+import { LanguageGrid } from './LanguageGrid';
+
+type Props = {
+  label: string;
+  testLanguage: TestLanguage;
+  selectedLanguage: MeaningLanguage | null;
+  onSelect: (language: MeaningLanguage) => void;
+};
+
+export function MeaningLanguageGrid({ testLanguage, ...gridProps }: Props) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <LanguageGrid
+        languages={MEANING_LANGUAGES}
+        isLanguageAllowed={(language) => isMeaningLanguageAllowed(language, testLanguage)}
+        {...gridProps}
+      />
+      {testLanguage === 'fr' && (
+        <Notice icon={Info} accent="primary" message={t('common.frenchIsTestLanguage')} />
+      )}
+    </>
+  );
+}

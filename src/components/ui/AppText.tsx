@@ -1,0 +1,97 @@
+// eslint-disable-next-line @typescript-eslint/no-restricted-imports -- the one wrapper of Text
+import { Text, type TextProps, type TextStyle } from 'react-native';
+
+import { getDirection, type Language } from '../../domain/languages';
+import { useInterfaceLanguage } from '../../i18n/LanguageContext';
+import { getFontFamily, getLineHeight, type FontWeight } from '../../theme/fonts';
+import { useTheme } from '../../theme/ThemeContext';
+import { fontSize, palette, type Accent, type Theme } from '../../theme/tokens';
+
+export type TextVariant = keyof typeof fontSize;
+export type TextColor = Accent | 'default' | 'secondary' | 'white';
+
+type Props = TextProps & {
+  variant?: TextVariant;
+  weight?: FontWeight;
+  color?: TextColor;
+  align?: 'start' | 'center' | 'end';
+  /** The language of the text; the interface language when omitted. */
+  language?: Language;
+};
+
+const VARIANTS: Record<TextVariant, { weight: FontWeight; maxScale: number }> = {
+  caption: { weight: 'regular', maxScale: 2 },
+  small: { weight: 'regular', maxScale: 2 },
+  body: { weight: 'regular', maxScale: 2 },
+  heading: { weight: 'bold', maxScale: 2 },
+  title: { weight: 'extrabold', maxScale: 1.5 },
+  display: { weight: 'extrabold', maxScale: 1.2 },
+};
+
+// React Native swaps left and right under a right-to-left layout.
+const TEXT_ALIGNMENTS = { start: 'left', center: 'center', end: 'right' } as const;
+
+const RIGHT_TO_LEFT_MARK = '\u200F';
+
+export function getTextColor(theme: Theme, color: TextColor): string {
+  if (color === 'default') return theme.text;
+  if (color === 'secondary') return theme.secondaryText;
+  if (color === 'white') return palette.white;
+  return theme[color].text;
+}
+
+export function AppText({
+  variant = 'body',
+  weight = VARIANTS[variant].weight,
+  color = 'default',
+  align = 'start',
+  language,
+  style,
+  children,
+  ...textProps
+}: Props) {
+  const theme = useTheme();
+  const interfaceLanguage = useInterfaceLanguage();
+  const textLanguage = language ?? interfaceLanguage;
+  const direction = getDirection(textLanguage);
+  const textStyle: TextStyle = {
+    color: getTextColor(theme, color),
+    fontFamily: getFontFamily(textLanguage, weight),
+    fontSize: fontSize[variant],
+    lineHeight: getLineHeight(textLanguage, fontSize[variant]),
+    textAlign: TEXT_ALIGNMENTS[align],
+    writingDirection: direction,
+  };
+  // Android takes a paragraph's direction from its first letter, which can be the G of "G2".
+  const needsDirectionMark =
+    direction === 'rtl' &&
+    typeof children === 'string' &&
+    /^[^\u0600-\u06FF]*[a-z]/i.test(children);
+
+  return (
+    <Text
+      accessibilityLanguage={textLanguage}
+      maxFontSizeMultiplier={VARIANTS[variant].maxScale}
+      style={[textStyle, style]}
+      {...textProps}
+    >
+      {needsDirectionMark ? RIGHT_TO_LEFT_MARK + children : children}
+    </Text>
+  );
+}
+
+/** Highlights a run of text inside an AppText. */
+export function Highlight({ children }: { children: string }) {
+  const theme = useTheme();
+  return (
+    <Text
+      style={{
+        backgroundColor: theme.keywordBackground,
+        color: theme.keywordText,
+        borderRadius: 4,
+      }}
+    >
+      {children}
+    </Text>
+  );
+}

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+type Props = {
+  title?: string;
+  /** `back` and `close` leave the screen; `none` is the large title of a tab's first screen. */
+  exit?: 'back' | 'close' | 'none';
+  /** Replaces `navigation.goBack`. */
+  onExit?: () => void;
+  /** Follows the title. */
+  children?: ReactNode;
+};
+
+export function Header({ title, exit = 'back', onExit, children }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={[styles.header, exit !== 'none' && styles.withExit]}>
+      {exit !== 'none' && (
+        <IconButton
+          icon={exit === 'back' ? ChevronLeft : X}
+          label={t(`common.${exit}`)}
+          onPress={onExit ?? (() => navigation.goBack())}
+          isDirectional
+          testID="exit"
+        />
+      )}
+      {title !== undefined && (
+        <AppText
+          variant={exit === 'none' ? 'title' : 'heading'}
+          role="heading"
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+    paddingStart: spacing.lg,
+    paddingEnd: spacing.lg,
+  },
+  withExit: { paddingStart: spacing.xs },
+  title: { flex: 1 },
+});

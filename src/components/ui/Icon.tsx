@@ -1,0 +1,36 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet, View } from 'react-native';
+
+import { getDirection } from '../../domain/languages';
+import { useInterfaceLanguage } from '../../i18n/LanguageContext';
+import { useTheme } from '../../theme/ThemeContext';
+import { getTextColor, type TextColor } from './AppText';
+
+type Props = {
+  icon: LucideIcon;
+  size?: number;
+  color?: TextColor;
+  /** Flips the icon in a right-to-left interface. Only for navigation arrows, never road arrows. */
+  isDirectional?: boolean;
+  isFilled?: boolean;
+};
+
+export function Icon({
+  icon: Glyph,
+  size = 20,
+  color = 'default',
+  isDirectional,
+  isFilled,
+}: Props) {
+  const tint = getTextColor(useTheme(), color);
+  const isRightToLeft = getDirection(useInterfaceLanguage()) === 'rtl';
+  return (
+    <View aria-hidden style={isDirectional && isRightToLeft && styles.flipped}>
+      <Glyph size={size} color={tint} fill={isFilled ? tint : 'none'} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  flipped: { transform: [{ scaleX: -1 }] },
+});

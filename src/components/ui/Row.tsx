@@ -1,0 +1,61 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Language } from '../../domain/languages';
+import { spacing, type Accent } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { PressableCard } from './Card';
+import { Icon } from './Icon';
+import { IconTile } from './IconTile';
+
+export type RowProps = {
+  title: string;
+  subtitle?: string;
+  /** The language of `title` and `subtitle`; the interface language when omitted. */
+  language?: Language;
+  icon?: LucideIcon;
+  accent?: Accent;
+  trailing?: ReactNode;
+};
+
+/** An icon tile, a title with its subtitle, and a trailing element. */
+export function Row({ title, subtitle, language, icon, accent, trailing }: RowProps) {
+  return (
+    <View style={styles.row}>
+      {icon && <IconTile icon={icon} accent={accent} />}
+      <View style={styles.texts}>
+        <AppText weight="semibold" language={language}>
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText variant="small" color="secondary" language={language}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+export function Chevron() {
+  return <Icon icon={ChevronRight} color="secondary" isDirectional />;
+}
+
+type LinkCardProps = RowProps & { onPress: () => void; testID?: string };
+
+export function LinkCard({ onPress, testID, ...rowProps }: LinkCardProps) {
+  return (
+    <PressableCard onPress={onPress} testID={testID} style={styles.card}>
+      <Row trailing={<Chevron />} {...rowProps} />
+    </PressableCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1 },
+  card: { paddingVertical: spacing.md },
+});

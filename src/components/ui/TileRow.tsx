@@ -1,0 +1,43 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsLargeText } from '../../hooks/useScreenSize';
+import { spacing, type Accent } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { PressableCard } from './Card';
+import { IconTile } from './IconTile';
+
+/** Puts cards that have `flex: 1` side by side, or stacks them when the text is large. */
+export function TileRow({ children }: { children: ReactNode }) {
+  return <View style={[styles.stack, !useIsLargeText() && styles.row]}>{children}</View>;
+}
+
+type LinkTileProps = {
+  icon: LucideIcon;
+  accent: Accent;
+  title: string;
+  subtitle: string;
+  onPress: () => void;
+  testID?: string;
+};
+
+export function LinkTile({ icon, accent, title, subtitle, onPress, testID }: LinkTileProps) {
+  return (
+    <PressableCard onPress={onPress} testID={testID} style={styles.tile}>
+      <IconTile icon={icon} accent={accent} />
+      <View>
+        <AppText weight="semibold">{title}</AppText>
+        <AppText variant="small" color="secondary">
+          {subtitle}
+        </AppText>
+      </View>
+    </PressableCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: spacing.md },
+  row: { flexDirection: 'row' },
+  tile: { flex: 1, gap: spacing.md, padding: spacing.md + 2 },
+});

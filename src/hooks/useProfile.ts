@@ -1,0 +1,26 @@
+import { useStore } from 'zustand';
+
+import type { TestLanguage } from '../domain/languages';
+import type { LocalDate } from '../domain/localDate';
+import type { Profile } from '../domain/profile';
+import { useRuntime } from './useRuntime';
+
+export function useProfile(): Profile {
+  return useStore(useRuntime().profileStore, (state) => state.profile);
+}
+
+export function useUpdateProfile(): (changes: Partial<Profile>) => void {
+  return useRuntime().profileStore.getState().updateProfile;
+}
+
+export function useToday(): LocalDate {
+  return useStore(useRuntime().todayStore, (state) => state.today);
+}
+
+/** The language that sessions play and progress is stored in: English until French is downloaded. */
+export function useHeardLanguage(): TestLanguage {
+  const { profileStore, packStore } = useRuntime();
+  const testLanguage = useStore(profileStore, (state) => state.profile.testLanguage);
+  const isFrenchPlayable = useStore(packStore, (state) => state.isPlayable);
+  return isFrenchPlayable ? testLanguage : 'en';
+}
