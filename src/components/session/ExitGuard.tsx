@@ -1,0 +1,30 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+
+type Props = { messages: 'fullTest.quit' | 'session.unsaved' };
+
+/** While mounted, asks before every exit: the close button, Android back and the iOS swipe. */
+export function ExitGuard({ messages }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(true, ({ data }) => setPendingAction(data.action));
+
+  if (!pendingAction) return null;
+  return (
+    <ConfirmSheet
+      title={t(`${messages}.title`)}
+      message={t(`${messages}.message`)}
+      confirmLabel={t(`${messages}.confirm`)}
+      cancelLabel={t(`${messages}.cancel`)}
+      onConfirm={() => {
+        setPendingAction(null);
+        navigation.dispatch(pendingAction);
+      }}
+      onCancel={() => setPendingAction(null)}
+    />
+  );
+}

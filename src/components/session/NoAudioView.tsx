@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { Header } from '../ui/Header';
+import { Screen } from '../ui/Screen';
+
+/** Ends a session whose clips cannot play. */
+export function NoAudioView() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Screen
+      header={<Header exit="close" />}
+      footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}
+    >
+      <EmptyState
+        picture="sound_off"
+        title={t('session.noAudio.title')}
+        message={t('session.noAudio.message')}
+      />
+    </Screen>
+  );
+}

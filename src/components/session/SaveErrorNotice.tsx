@@ -1,0 +1,20 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { ExitGuard } from './ExitGuard';
+
+export function SaveErrorNotice({ onRetry }: { onRetry: () => void }) {
+  const { t } = useTranslation();
+  useAnnouncement(t('session.saveFailed'));
+  return (
+    <>
+      <Notice icon={TriangleAlert} accent="error" message={t('session.saveFailed')}>
+        <Button variant="outline" isPill label={t('common.tryAgain')} onPress={onRetry} />
+      </Notice>
+      <ExitGuard messages="session.unsaved" />
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Answer } from '../../domain/attempt';
+import { useServices } from '../../hooks/useRuntime';
+import { spacing } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+
+type Props = {
+  prompt: string;
+  /** Its verdict replaces the prompt. */
+  answer?: Answer;
+  /** The screen reader waits while this is true, so that it does not speak over the clip. */
+  isClipPlaying?: boolean;
+  isCentered?: boolean;
+};
+
+export function SessionPrompt({ prompt, answer, isClipPlaying, isCentered }: Props) {
+  const { t } = useTranslation();
+  const { device } = useServices();
+  const element = useRef<View>(null);
+  // A verdict keeps the height of a prompt that wrapped, so that the choices do not move.
+  const [promptHeight, setPromptHeight] = useState(0);
+
+  const incorrectKey = answer?.chosenId === null ? 'drill.timeUp' : 'session.incorrect';
+  const verdict = answer?.isCorrect
+    ? ({ icon: CircleCheck, color: 'success', text: t('session.correct') } as const)
+    : answer && ({ icon: CircleX, color: 'error', text: t(incorrectKey) } as const);
+  const text = verdict?.text ?? prompt;
+
+  useEffect(() => {
+    if (element.current && !isClipPlaying) device.moveAccessibilityFocus(element.current);
+  }, [device, text, isClipPlaying]);
+
+  return (
+    <View
+      ref={element}
+      accessible
+      role="heading"
+      onLayout={({ nativeEvent }) => !verdict && setPromptHeight(nativeEvent.layout.height)}
+      style={[styles.row, isCentered && styles.centered, verdict && { minHeight: promptHeight }]}
+    >
+      {verdict && <Icon icon={verdict.icon} color={verdict.color} size={24} />}
+      <AppText variant="heading" color={verdict?.color} style={styles.text}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  centered: { justifyContent: 'center' },
+  text: { flexShrink: 1 },
+});

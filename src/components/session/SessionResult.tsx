@@ -1,0 +1,109 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getWording } from '../../data/content';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import type { Session } from '../../hooks/useSession';
+import { spacing } from '../../theme/tokens';
+import { Confetti } from '../illustrations/Confetti';
+import { SpotPicture } from '../illustrations/SpotPicture';
+import { PhraseRow } from '../phrase/PhraseRow';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Header } from '../ui/Header';
+import { Screen } from '../ui/Screen';
+import { NoAudioView } from './NoAudioView';
+import { SaveErrorNotice } from './SaveErrorNotice';
+import { getVerdict, ScoreCard } from './ScoreCard';
+import { SectionBreakdown } from './SectionBreakdown';
+
+/** Taps are ignored for this long, so that a double tap on the last answer cannot leave. */
+export const TAP_GUARD_MS = 400;
+
+export function SessionResult({ session }: { session: Session }) {
+  return session.answers.length === 0 ? <NoAudioView /> : <ScoredResult session={session} />;
+}
+
+function ScoredResult({ session }: { session: Session }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { attempt, answers } = session;
+  const { mode, correctCount, totalCount } = attempt;
+  const verdict = getVerdict(attempt);
+  const phraseIds = answers.filter((answer) => !answer.isCorrect).map(({ phraseId }) => phraseId);
+
+  const score = t('session.result.correctCount', { value: correctCount, total: totalCount });
+  useAnnouncement(`${t(`session.result.${verdict}`)}. ${score}`);
+
+  const [isTapGuardOn, setIsTapGuardOn] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsTapGuardOn(false), TAP_GUARD_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  function retryMissed() {
+    const routeName = mode === 'signals' ? 'SignalQuiz' : 'Quiz';
+    navigation.dispatch(
+      StackActions.replace(routeName, { phraseIds, itemCount: phraseIds.length }),
+    );
+  }
+
+  const hasMisses = phraseIds.length > 0;
+  const footer = (
+    <View style={styles.buttons}>
+      <Button
+        variant={hasMisses ? 'secondary' : 'primary'}
+        label={t('common.done')}
+        onPress={() => navigation.goBack()}
+        testID="done"
+        style={styles.fill}
+      />
+      {hasMisses && (
+        <Button
+          label={t('session.result.retryMissed')}
+          onPress={retryMissed}
+          testID="retry-missed"
+          style={styles.wide}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <View style={[styles.fill, isTapGuardOn && styles.inert]}>
+      <Screen header={<Header exit="close" title={t('session.result.title')} />} footer={footer}>
+        <ScoreCard attempt={attempt} />
+        {session.hasSaveError && <SaveErrorNotice onRetry={session.saveAttempt} />}
+        {(mode === 'full' || mode === 'drill') && <SectionBreakdown items={answers} />}
+        {mode === 'full' && (
+          <AppText variant="caption" color="secondary">
+            {t('session.result.disclaimer')}
+          </AppText>
+        )}
+        {hasMisses ? (
+          <AppText variant="heading" role="heading">
+            {t('session.result.missed', { value: phraseIds.length })}
+          </AppText>
+        ) : (
+          <View style={styles.trophy}>
+            <SpotPicture name="all_mastered" width={220} />
+          </View>
+        )}
+        {phraseIds.map((phraseId) => (
+          <PhraseRow key={phraseId} {...getWording(phraseId)} language={attempt.language} />
+        ))}
+      </Screen>
+      {(verdict === 'passed' || verdict === 'perfect') && <Confetti />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  wide: { flex: 2 },
+  inert: { pointerEvents: 'none' },
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  trophy: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { TestLanguage } from '../../domain/languages';
+import type { Question } from '../../domain/questions';
+import { spacing } from '../../theme/tokens';
+import { PhraseText } from '../phrase/PhraseText';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+
+type Props = { question: Question; language: TestLanguage };
+
+/** The text of an instruction whose clip is missing or corrupt. */
+export function UnplayableCard({ question, language }: Props) {
+  const { t } = useTranslation();
+  return (
+    <Card style={styles.card}>
+      <AppText variant="small" color="secondary" align="center">
+        {t('session.notScored')}
+      </AppText>
+      <PhraseText phrase={question.phrase} language={language} variant="heading" align="center" />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: spacing.sm, justifyContent: 'center' },
+});

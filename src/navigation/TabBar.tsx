@@ -1,0 +1,82 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Headphones from 'lucide-react-native/icons/headphones';
+import House from 'lucide-react-native/icons/house';
+import Settings from 'lucide-react-native/icons/settings';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../components/ui/AppText';
+import { Icon } from '../components/ui/Icon';
+import { Touchable } from '../components/ui/Touchable';
+import { createThemedStyles } from '../theme/ThemeContext';
+import { spacing } from '../theme/tokens';
+import type { TabParams } from './types';
+
+const TABS = {
+  HomeTab: { icon: House, labelKey: 'home' },
+  LearnTab: { icon: BookOpen, labelKey: 'learn' },
+  PractiseTab: { icon: Headphones, labelKey: 'practise' },
+  ProgressTab: { icon: TrendingUp, labelKey: 'progress' },
+  SettingsTab: { icon: Settings, labelKey: 'settings' },
+} as const;
+
+/** Unlike the default bar, its height and tab widths follow the labels of each language. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map((route, index) => {
+        const { icon, labelKey } = TABS[route.name as keyof TabParams];
+        const isSelected = index === state.index;
+        const color = isSelected ? 'primary' : 'secondary';
+
+        function selectTab() {
+          navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+          if (!isSelected) navigation.navigate(route.name);
+        }
+
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={selectTab}
+            testID={`tab-${labelKey}`}
+            style={styles.tab}
+          >
+            <Icon icon={icon} size={23} color={color} />
+            <AppText
+              variant="caption"
+              weight="semibold"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.1}
+            >
+              {t(`common.tabs.${labelKey}`)}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((theme) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: theme.border,
+    backgroundColor: theme.background,
+  },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs + 2,
+  },
+}));

@@ -1,0 +1,4 @@
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+
+/** Each screen draws its own header. */
+export const STACK_OPTIONS: NativeStackNavigationOptions = { headerShown: false };

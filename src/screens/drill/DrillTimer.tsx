@@ -1,0 +1,39 @@
+import { View } from 'react-native';
+import { CountdownCircleTimer, type ColorFormat } from 'react-native-countdown-circle-timer';
+
+import { Waveform } from '../../components/session/Waveform';
+import { AppText } from '../../components/ui/AppText';
+import { RESPONSE_WINDOW_MS } from '../../domain/drill';
+import { useIsCompact } from '../../hooks/useScreenSize';
+import { useTheme } from '../../theme/ThemeContext';
+
+type Props = { isClipPlaying: boolean; isWindowOpen: boolean };
+
+/** Displays the response window. `useDrill` decides when it closes. */
+export function DrillTimer({ isClipPlaying, isWindowOpen }: Props) {
+  const theme = useTheme();
+  const isCompact = useIsCompact();
+  return (
+    <View aria-hidden>
+      <CountdownCircleTimer
+        isPlaying={isWindowOpen}
+        duration={RESPONSE_WINDOW_MS / 1000}
+        size={isCompact ? 140 : 168}
+        strokeWidth={11}
+        rotation="counterclockwise"
+        colors={theme.primary.fill as ColorFormat}
+        trailColor={theme.track as ColorFormat}
+      >
+        {({ remainingTime }) =>
+          isClipPlaying ? (
+            <Waveform isPlaying color={theme.primary.fill} />
+          ) : (
+            <AppText variant="display" language="en">
+              {remainingTime}
+            </AppText>
+          )
+        }
+      </CountdownCircleTimer>
+    </View>
+  );
+}

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LevelOptions } from '../../components/profile/LevelOptions';
+import { TestDateSheet } from '../../components/profile/TestDateSheet';
+import { Button } from '../../components/ui/Button';
+import { LinkCard } from '../../components/ui/Row';
+import { useProfile, useUpdateProfile } from '../../hooks/useProfile';
+import { formatDate } from '../../i18n/dateFormat';
+import { OnboardingStep } from './OnboardingStep';
+
+export function LevelScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { testLevel, testDate, interfaceLanguage } = useProfile();
+  const updateProfile = useUpdateProfile();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  const footer = (
+    <Button
+      label={t('common.continue')}
+      onPress={() => navigation.navigate('OnboardingTestLanguage')}
+      testID="confirm-level"
+    />
+  );
+
+  return (
+    <OnboardingStep
+      stepNumber={1}
+      title={t('onboarding.level.title')}
+      subtitle={t('onboarding.level.subtitle')}
+      footer={footer}
+    >
+      <LevelOptions
+        label={t('onboarding.level.title')}
+        selectedLevel={testLevel}
+        onSelect={(level) => updateProfile({ testLevel: level })}
+      />
+      <LinkCard
+        icon={CalendarDays}
+        title={t('common.testDate.title')}
+        subtitle={
+          testDate
+            ? formatDate(testDate, 'long', interfaceLanguage)
+            : t('onboarding.level.dateOptional')
+        }
+        onPress={() => setIsPickerOpen(true)}
+        testID="onboarding-date"
+      />
+      {isPickerOpen && <TestDateSheet onClose={() => setIsPickerOpen(false)} />}
+    </OnboardingStep>
+  );
+}

@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { EnglishAudioBanner } from '../../components/phrase/EnglishAudioBanner';
+import { MeaningNote } from '../../components/phrase/MeaningText';
+import { SaveErrorNotice } from '../../components/session/SaveErrorNotice';
+import { SessionHeader } from '../../components/session/SessionHeader';
+import { SessionPrompt } from '../../components/session/SessionPrompt';
+import { TextChoices } from '../../components/session/TextChoices';
+import { Button } from '../../components/ui/Button';
+import { Screen } from '../../components/ui/Screen';
+import type { Question } from '../../domain/questions';
+import { useIsCompact } from '../../hooks/useScreenSize';
+import type { Session } from '../../hooks/useSession';
+import { spacing } from '../../theme/tokens';
+import { FeedbackCard } from './FeedbackCard';
+
+const STAGE_HEIGHTS = { compact: 136, regular: 250 };
+
+type Props = {
+  session: Session;
+  question: Question;
+  prompt: string;
+  isClipPlaying?: boolean;
+  /** The speaker card or the signal, until the feedback replaces it. */
+  children: ReactNode;
+};
+
+/** One question with four written choices. */
+export function QuizLayout({ session, question, prompt, isClipPlaying, children }: Props) {
+  const { t } = useTranslation();
+  const isCompact = useIsCompact();
+  const { fontScale } = useWindowDimensions();
+  const { itemIndex, questions, status, answer, attempt } = session;
+  const isRevealed = status === 'answered' || status === 'unplayable';
+  const isLastItem = itemIndex === questions.length - 1;
+  const minHeight = STAGE_HEIGHTS[isCompact ? 'compact' : 'regular'] * Math.max(1, fontScale);
+
+  const footer = (
+    <>
+      {session.hasSaveError && <SaveErrorNotice onRetry={session.saveAttempt} />}
+      <Button
+        label={t(isLastItem ? 'session.seeResult' : 'common.next')}
+        isDisabled={!isRevealed}
+        onPress={() => session.dispatchEvent(itemIndex, { type: 'advance' })}
+        testID="next"
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      header={<SessionHeader itemIndex={itemIndex} itemCount={questions.length} />}
+      footer={footer}
+      scrollKey={itemIndex}
+      contentStyle={[styles.content, isCompact && styles.compactContent]}
+    >
+      <EnglishAudioBanner heardLanguage={attempt.language} />
+      <SessionPrompt
+        prompt={status === 'unplayable' ? t('session.notScored') : prompt}
+        answer={answer}
+        isClipPlaying={isClipPlaying}
+      />
+      {/* The stage's height does not depend on its content, so the choices never move. */}
+      <View style={[{ minHeight }, !isCompact && styles.growingStage]}>
+        <View style={StyleSheet.absoluteFill}>
+          {isRevealed ? <FeedbackCard session={session} question={question} /> : children}
+        </View>
+      </View>
+      <TextChoices
+        question={question}
+        answer={answer}
+        isRevealed={isRevealed}
+        onSelect={(meaningId) => session.submitAnswer(itemIndex, meaningId)}
+      />
+      {isCompact && isRevealed && <MeaningNote meaningId={question.meaning.id} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.xs },
+  compactContent: { gap: spacing.xs + 2, paddingTop: 0 },
+  growingStage: { flexGrow: 1 },
+});

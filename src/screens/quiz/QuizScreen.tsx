@@ -1,0 +1,39 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { SessionResult } from '../../components/session/SessionResult';
+import { generateQuiz, type QuizRequest } from '../../domain/quiz';
+import { useInstructionPlayback } from '../../hooks/useInstructionPlayback';
+import { useProfile } from '../../hooks/useProfile';
+import { useSession } from '../../hooks/useSession';
+import { QuizLayout } from './QuizLayout';
+import { SpeakerCard } from './SpeakerCard';
+
+export function QuizScreen({ route }: StaticScreenProps<QuizRequest>) {
+  const { t } = useTranslation();
+  const { defaultVoice, defaultSpeed } = useProfile();
+  const session = useSession({
+    mode: 'quiz',
+    generateQuestions: (source) => generateQuiz(source, route.params),
+  });
+  const { clip, activeClip, playClip } = useInstructionPlayback(
+    session,
+    defaultVoice,
+    defaultSpeed,
+  );
+
+  if (!session.question || !clip) return <SessionResult session={session} />;
+  return (
+    <QuizLayout
+      session={session}
+      question={session.question}
+      prompt={t('session.listeningPrompt')}
+      isClipPlaying={session.status === 'presenting'}
+    >
+      <SpeakerCard
+        isPlaying={activeClip !== null}
+        onPlay={(speed = defaultSpeed) => void playClip({ ...clip, speed })}
+      />
+    </QuizLayout>
+  );
+}
