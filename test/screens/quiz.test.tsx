@@ -2,19 +2,20 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { getTranslation } from '../../src/data/translations';
 import { getPlainText, splitKeywords } from '../../src/domain/content';
-import { endClip, pressTestId, pressText, readRows, renderApp } from '../support/renderApp';
+import {
+  endClip,
+  failWrites,
+  pressTestId,
+  pressText,
+  readRows,
+  renderApp,
+} from '../support/renderApp';
 import { answerQuestion, finishQuiz, getChoice, getHeardWording } from '../support/sessionActions';
 
 async function startQuiz(profile = {}) {
   const services = await renderApp({ profile });
   await pressTestId('quick-quiz');
   return services;
-}
-
-function failWrites(services) {
-  services.onDatabaseWrite.mockImplementation(() => {
-    throw new Error('database or disk is full');
-  });
 }
 
 test('acceptance 4: the phrase is nowhere in the tree before the answer', async () => {

@@ -73,3 +73,10 @@ export function readRows(services, sql) {
 export function readStoredProfile(services) {
   return JSON.parse(services.keyValueStore.values.get(PROFILE_KEY));
 }
+
+/** Fails every database write until `services.onDatabaseWrite.mockReset()`. */
+export function failWrites(services) {
+  services.onDatabaseWrite.mockImplementation(() => {
+    throw new Error('database or disk is full');
+  });
+}
