@@ -32,11 +32,12 @@ type LabelledProps = PlaybackRequest & {
   label: string;
   icon?: LucideIcon;
   isPill?: boolean;
+  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
 export function LabelledPlayButton(props: LabelledProps) {
-  const { label, icon = Volume2, isPill = true, style, ...request } = props;
+  const { label, icon = Volume2, isPill = true, isDisabled, style, ...request } = props;
   const { t } = useTranslation();
   const { isPlaying, needsDownload, togglePlayback } = usePhrasePlayback(request);
   const idleIcon = needsDownload ? Download : icon;
@@ -46,6 +47,7 @@ export function LabelledPlayButton(props: LabelledProps) {
       variant={isPlaying ? 'primary' : 'outline'}
       label={needsDownload ? t('common.downloadFrenchAudio') : label}
       isPill={isPill}
+      isDisabled={isDisabled}
       onPress={togglePlayback}
       style={style}
     />

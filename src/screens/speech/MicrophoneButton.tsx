@@ -1,0 +1,74 @@
+import Mic from 'lucide-react-native/icons/mic';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Waveform } from '../../components/session/Waveform';
+import { AppText } from '../../components/ui/AppText';
+import { Icon } from '../../components/ui/Icon';
+import { Touchable } from '../../components/ui/Touchable';
+import { useIsCompact, useIsLargeText } from '../../hooks/useScreenSize';
+import { createThemedStyles } from '../../theme/ThemeContext';
+import { palette, radius, spacing } from '../../theme/tokens';
+
+const DIAMETERS = { compact: 52, regular: 88 };
+
+type Props = { isListening: boolean; isRetry: boolean; onPress: () => void };
+
+export function MicrophoneButton({ isListening, isRetry, onPress }: Props) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const isCompact = useIsCompact() || isLargeText;
+  const diameter = DIAMETERS[isCompact ? 'compact' : 'regular'];
+  const idleLabel = t(isRetry ? 'speech.speakAgain' : 'speech.speak');
+
+  // The accessibility label does not change on a tap: the microphone would hear the screen reader.
+  return (
+    <Touchable
+      aria-label={t('speech.speak')}
+      onPress={onPress}
+      testID="microphone"
+      style={[styles.button, isCompact && styles.compactButton]}
+    >
+      <View style={[styles.halo, isListening && styles.listeningHalo]}>
+        <View
+          style={[
+            styles.circle,
+            { minWidth: diameter, height: diameter },
+            isListening && styles.listeningCircle,
+          ]}
+        >
+          {isListening ? (
+            <Waveform isPlaying color={palette.white} />
+          ) : (
+            <Icon icon={Mic} color="white" size={diameter * 0.42} />
+          )}
+        </View>
+      </View>
+      <AppText
+        variant="small"
+        weight="semibold"
+        align={isCompact ? 'start' : 'center'}
+        maxFontSizeMultiplier={1.4}
+        style={styles.label}
+      >
+        {isListening ? t('speech.listening') : idleLabel}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((theme) => ({
+  button: { alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  compactButton: { flexDirection: 'row' },
+  halo: { padding: spacing.sm, borderRadius: radius.full, backgroundColor: theme.primary.tint },
+  listeningHalo: { backgroundColor: theme.error.tint },
+  circle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+    backgroundColor: theme.primary.solid,
+  },
+  listeningCircle: { paddingHorizontal: spacing.lg, backgroundColor: theme.error.solid },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,126 @@
+import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { MeaningNote } from '../../components/phrase/MeaningText';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { Header } from '../../components/ui/Header';
+import { Screen } from '../../components/ui/Screen';
+import { getMeanings, getWording } from '../../data/content';
+import { useProfile } from '../../hooks/useProfile';
+import { useServices } from '../../hooks/useRuntime';
+import { spacing } from '../../theme/tokens';
+import { MicrophoneButton } from './MicrophoneButton';
+import { SpeechNotice } from './SpeechNotice';
+import { SpeechPrompt } from './SpeechPrompt';
+import { SpeechScoreCard } from './SpeechScoreCard';
+import { useSpeechCheck } from './useSpeechCheck';
+
+type Props = { phraseId: string };
+
+export function SpeakScreen({ route }: StaticScreenProps<Props>) {
+  const { phraseId } = route.params;
+  const { testLanguage } = useProfile();
+  return <SpeechCheck key={`${phraseId}-${testLanguage}`} phraseId={phraseId} />;
+}
+
+function SpeechCheck({ phraseId }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { device } = useServices();
+  const { testLevel, testLanguage } = useProfile();
+  const scrollView = useRef<ScrollView>(null);
+  const { meaning, phrase } = getWording(phraseId);
+  const { state, toggleListening } = useSpeechCheck(phrase, testLanguage);
+  const { status } = state;
+  const hasFeedback = status !== 'ready' && status !== 'listening';
+  const isPassed = status === 'scored' && state.result.passed;
+
+  const meanings = getMeanings(testLevel, 'learner_says');
+  const index = meanings.indexOf(meaning);
+  const nextPhraseId = meanings[index + 1]?.phrases[0].id;
+
+  function openNextPhrase() {
+    if (nextPhraseId === undefined) navigation.goBack();
+    else navigation.dispatch(CommonActions.setParams({ phraseId: nextPhraseId }));
+  }
+
+  function renderFeedback() {
+    if (state.status === 'scored') return <SpeechScoreCard {...state} language={testLanguage} />;
+    if (state.status !== 'ready' && state.status !== 'listening') {
+      return <SpeechNotice status={state.status} />;
+    }
+    return (
+      <>
+        <MeaningNote meaningId={meaning.id} />
+        <AppText variant="small" color="secondary" align="center" style={styles.privacy}>
+          {t('speech.privacy')}
+        </AppText>
+      </>
+    );
+  }
+
+  const header = (
+    <Header title={t('speech.title')}>
+      <AppText variant="small" color="secondary" maxFontSizeMultiplier={1.4}>
+        {t('common.countOfTotal', { value: index + 1, total: meanings.length })}
+      </AppText>
+    </Header>
+  );
+  const footer = (
+    <>
+      {status === 'denied' && (
+        <Button
+          label={t('common.openSettings')}
+          onPress={() => device.openSystemSettings()}
+          testID="open-settings"
+        />
+      )}
+      {status !== 'denied' && status !== 'unavailable' && (
+        <MicrophoneButton
+          isListening={status === 'listening'}
+          isRetry={hasFeedback && !isPassed}
+          onPress={toggleListening}
+        />
+      )}
+      <Button
+        variant={isPassed || status === 'unavailable' ? 'primary' : 'secondary'}
+        label={t(nextPhraseId === undefined ? 'common.done' : 'speech.nextPhrase')}
+        onPress={openNextPhrase}
+        testID="next-phrase"
+      />
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={footer} hasOwnScroll>
+      <ScrollView
+        ref={scrollView}
+        contentContainerStyle={styles.content}
+        // On a short phone the feedback is below the fold, and the phrase is needed again after it.
+        onContentSizeChange={() =>
+          hasFeedback ? scrollView.current?.scrollToEnd() : scrollView.current?.scrollTo({ y: 0 })
+        }
+      >
+        <SpeechPrompt
+          meaning={meaning}
+          phrase={phrase}
+          isPlaybackDisabled={status === 'listening'}
+        />
+        {renderFeedback()}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
+  privacy: { marginTop: 'auto' },
+});
