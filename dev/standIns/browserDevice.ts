@@ -31,6 +31,12 @@ export function createBrowserDevice(): Device {
     },
     openSystemSettings: () => console.info('A phone opens its settings here.'),
     hideSplashScreen: () => performance.mark('splash-hidden'),
+    // The Escape key stands in for Android's back button.
+    interceptBackPress(handler) {
+      const handleKeyDown = (event: KeyboardEvent) => event.key === 'Escape' && handler();
+      document.addEventListener('keydown', handleKeyDown, true);
+      return () => document.removeEventListener('keydown', handleKeyDown, true);
+    },
     subscribeToAppState,
   };
 }

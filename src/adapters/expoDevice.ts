@@ -4,7 +4,7 @@ import { NotificationFeedbackType, notificationAsync, selectionAsync } from 'exp
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import { hide } from 'expo-splash-screen';
-import { AccessibilityInfo, Linking } from 'react-native';
+import { AccessibilityInfo, BackHandler, Linking } from 'react-native';
 
 import type { Device, HapticIntent } from '../services/device';
 import { subscribeToAppState } from './appState';
@@ -35,6 +35,13 @@ export function createExpoDevice(): Device {
     moveAccessibilityFocus: (element) => AccessibilityInfo.sendAccessibilityEvent(element, 'focus'),
     openSystemSettings: () => ignoreRejection(Linking.openSettings()),
     hideSplashScreen: () => hide(),
+    interceptBackPress(handler) {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        handler();
+        return true;
+      });
+      return () => subscription.remove();
+    },
     subscribeToAppState,
   };
 }

@@ -63,6 +63,17 @@ export function getSectionIds(level: Level): SectionId[] {
   return SECTION_IDS.filter((sectionId) => level === 'G' || sectionId !== 'highway');
 }
 
+export function getWordings(meanings: readonly Meaning[]): Wording[] {
+  return meanings.flatMap((meaning) => meaning.phrases.map((phrase) => ({ meaning, phrase })));
+}
+
+export function sortEssentialsFirst(meanings: readonly Meaning[]): Meaning[] {
+  return [
+    ...meanings.filter((meaning) => meaning.isEssential),
+    ...meanings.filter((meaning) => !meaning.isEssential),
+  ];
+}
+
 export function getMarkedText(phrase: Phrase, language: TestLanguage): string {
   return language === 'fr' ? phrase.textFr : phrase.textEn;
 }

@@ -1,4 +1,10 @@
-import type { Meaning, Phrase, Wording } from './content';
+import {
+  getWordings,
+  sortEssentialsFirst,
+  type Meaning,
+  type Phrase,
+  type Wording,
+} from './content';
 import { INITIAL_PROGRESS, isMastered, isRecentMiss, type ProgressMap } from './mastery';
 
 const LESSON_CARD_COUNT = 6;
@@ -22,13 +28,7 @@ export function planLesson(instructions: readonly Meaning[], progressMap: Progre
         (getProgress(first.phrase).lastSeenAt ?? 0) - (getProgress(second.phrase).lastSeenAt ?? 0),
     );
 
-  const essentialsFirst = [
-    ...instructions.filter((meaning) => meaning.isEssential),
-    ...instructions.filter((meaning) => !meaning.isEssential),
-  ];
-  const wordings = essentialsFirst.flatMap((meaning) =>
-    meaning.phrases.map((phrase) => ({ meaning, phrase })),
-  );
+  const wordings = getWordings(sortEssentialsFirst(instructions));
   const unmet = wordings.filter(({ meaning }) => !meaning.phrases.some(isMet));
   const candidates =
     unmet.length > 0

@@ -14,6 +14,8 @@ export interface Device {
   moveAccessibilityFocus(element: HostInstance): void;
   openSystemSettings(): void;
   hideSplashScreen(): void;
+  /** Runs `handler` instead of Android's back action until the returned function is called. */
+  interceptBackPress(handler: () => void): () => void;
   /** Reports each change between foreground and background. Returns the unsubscribe function. */
   subscribeToAppState(listener: (isForeground: boolean) => void): () => void;
 }

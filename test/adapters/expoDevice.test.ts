@@ -1,6 +1,6 @@
 import { notificationAsync, selectionAsync } from 'expo-haptics';
 import { hide } from 'expo-splash-screen';
-import { Linking } from 'react-native';
+import { BackHandler, Linking } from 'react-native';
 
 import { createExpoDevice } from '../../src/adapters/expoDevice';
 import { mockAppState } from './mocks/appState';
@@ -87,4 +87,16 @@ test('each change between foreground and background is reported once', () => {
   appState.setState('background');
 
   expect(listener.mock.calls).toEqual([[false], [true]]);
+});
+
+test('an intercepted back press runs the handler and is consumed, until it is released', () => {
+  const subscription = { remove: jest.fn() };
+  const addListener = jest.spyOn(BackHandler, 'addEventListener').mockReturnValue(subscription);
+  const handler = jest.fn();
+  const release = device.interceptBackPress(handler);
+
+  expect(addListener.mock.lastCall[1]()).toBe(true);
+  expect(handler).toHaveBeenCalledTimes(1);
+  release();
+  expect(subscription.remove).toHaveBeenCalledTimes(1);
 });

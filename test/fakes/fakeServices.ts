@@ -30,6 +30,12 @@ function createFakeDevice() {
     moveAccessibilityFocus: jest.fn(),
     openSystemSettings: jest.fn(),
     hideSplashScreen: jest.fn(),
+    /** Null while the back button has its default action. */
+    backPressHandler: null,
+    interceptBackPress(handler) {
+      device.backPressHandler = handler;
+      return () => void (device.backPressHandler = null);
+    },
     subscribeToAppState(listener) {
       listeners.add(listener);
       return () => void listeners.delete(listener);

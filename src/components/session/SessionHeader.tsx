@@ -11,10 +11,12 @@ type Props = {
   itemCount: number;
   /** Takes the progress bar's position. */
   title?: string;
+  /** Spoken for the counter; "Question 1 of 10" when omitted. */
+  positionLabel?: string;
   children?: ReactNode;
 };
 
-export function SessionHeader({ itemIndex, itemCount, title, children }: Props) {
+export function SessionHeader({ itemIndex, itemCount, title, positionLabel, children }: Props) {
   const { t } = useTranslation();
   const position = itemIndex + 1;
   return (
@@ -26,7 +28,7 @@ export function SessionHeader({ itemIndex, itemCount, title, children }: Props) 
         color="secondary"
         maxFontSizeMultiplier={1.4}
         role="heading"
-        aria-label={t('session.position', { value: position, total: itemCount })}
+        aria-label={positionLabel ?? t('session.position', { value: position, total: itemCount })}
       >
         {`${position} / ${itemCount}`}
       </AppText>

@@ -13,6 +13,8 @@ type Props = {
   /** Flips the icon in a right-to-left interface. Only for navigation arrows, never road arrows. */
   isDirectional?: boolean;
   isFilled?: boolean;
+  /** The fill while `isFilled`; the stroke colour when omitted. */
+  fillColor?: string;
 };
 
 export function Icon({
@@ -21,12 +23,13 @@ export function Icon({
   color = 'default',
   isDirectional,
   isFilled,
+  fillColor,
 }: Props) {
   const tint = getTextColor(useTheme(), color);
   const isRightToLeft = getDirection(useInterfaceLanguage()) === 'rtl';
   return (
     <View aria-hidden style={isDirectional && isRightToLeft && styles.flipped}>
-      <Glyph size={size} color={tint} fill={isFilled ? tint : 'none'} />
+      <Glyph size={size} color={tint} fill={isFilled ? (fillColor ?? tint) : 'none'} />
     </View>
   );
 }

@@ -1,0 +1,24 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { AppText } from '../../components/ui/AppText';
+import { Icon } from '../../components/ui/Icon';
+import { spacing } from '../../theme/tokens';
+
+export function MasteredBadge({ style }: { style?: StyleProp<ViewStyle> }) {
+  const { t } = useTranslation();
+  return (
+    <View style={[styles.badge, style]}>
+      <Icon icon={CircleCheck} color="success" size={14} />
+      <AppText variant="caption" weight="semibold" color="success" style={styles.label}>
+        {t('learn.mastered')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,10 @@
+import type { Wording } from '../../domain/content';
+
+/** FlatList settings that keep each render batch short on a slow phone. */
+export const WORDING_LIST_PROPS = {
+  keyExtractor: ({ phrase }: Wording) => phrase.id,
+  initialNumToRender: 4,
+  maxToRenderPerBatch: 2,
+  updateCellsBatchingPeriod: 16,
+  windowSize: 5,
+};

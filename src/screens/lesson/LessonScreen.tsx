@@ -1,0 +1,79 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SessionHeader } from '../../components/session/SessionHeader';
+import { Button } from '../../components/ui/Button';
+import { Screen } from '../../components/ui/Screen';
+import { getInstructions } from '../../data/content';
+import { planLesson } from '../../domain/lesson';
+import { useProfile } from '../../hooks/useProfile';
+import { useProgressMap } from '../../hooks/useProgress';
+import { useServices } from '../../hooks/useRuntime';
+import { spacing } from '../../theme/tokens';
+import { AllMasteredView } from './AllMasteredView';
+import { LessonCard } from './LessonCard';
+
+export function LessonScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { device } = useServices();
+  const { testLevel } = useProfile();
+  const progressMap = useProgressMap();
+  const [{ cards, quizPhraseIds }] = useState(() =>
+    planLesson(getInstructions(testLevel), progressMap),
+  );
+  const [cardIndex, setCardIndex] = useState(0);
+  const card = cards[cardIndex];
+  const hasCards = cards.length > 0;
+
+  useEffect(() => (hasCards ? device.keepScreenAwake() : undefined), [device, hasCards]);
+
+  if (!card) return <AllMasteredView />;
+
+  function startQuiz() {
+    const request = { itemCount: quizPhraseIds.length, phraseIds: quizPhraseIds };
+    navigation.dispatch(StackActions.replace('Quiz', request));
+  }
+
+  const isLastCard = cardIndex === cards.length - 1;
+  const header = (
+    <SessionHeader
+      itemIndex={cardIndex}
+      itemCount={cards.length}
+      positionLabel={t('learn.lesson.position', { value: cardIndex + 1, total: cards.length })}
+    />
+  );
+  const buttons = (
+    <View style={styles.buttons}>
+      {cardIndex > 0 && (
+        <Button
+          variant="secondary"
+          label={t('common.back')}
+          onPress={() => setCardIndex(cardIndex - 1)}
+          testID="previous-card"
+          style={styles.back}
+        />
+      )}
+      <Button
+        label={t(isLastCard ? 'learn.lesson.startQuiz' : 'common.next')}
+        onPress={isLastCard ? startQuiz : () => setCardIndex(cardIndex + 1)}
+        testID="next-card"
+        style={styles.next}
+      />
+    </View>
+  );
+
+  return (
+    <Screen header={header} footer={buttons} scrollKey={cardIndex}>
+      <LessonCard {...card} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  back: { minWidth: '30%', maxWidth: '45%' },
+  next: { flex: 1 },
+});
