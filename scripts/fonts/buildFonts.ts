@@ -41,8 +41,8 @@ async function buildFonts(): Promise<void> {
       const subset = await subsetFont(face, getSubsetText(language), {
         targetFormat: 'sfnt',
         preserveNameIds: LICENSE_NAME_IDS,
-        // Other features would retain vertical forms and the glyphs of the other regions.
-        keepFeatures: ['kern'],
+        // The closure would retain vertical forms and the glyphs of the other regions.
+        noLayoutClosure: true,
       });
       const outputPath = getFontPath(language, style);
       writeFileSync(outputPath, subset);

@@ -1,4 +1,7 @@
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
+
+import { create, type Font } from 'fontkit';
 
 import type { Language } from '../../src/domain/languages';
 import { getTypeface } from '../../src/theme/typefaces';
@@ -19,4 +22,11 @@ export function getFontPath(language: Language, style: FontStyle): string {
   }
   const packageName = typeface.replace(/\B[A-Z]/g, '-$&').toLowerCase();
   return require.resolve(`@expo-google-fonts/${packageName}/${weightSuffix}/${fontFamily}.ttf`);
+}
+
+export function openFont(language: Language, style: FontStyle): Font {
+  const fontPath = getFontPath(language, style);
+  const font = create(readFileSync(fontPath));
+  if ('fonts' in font) throw new Error(`${fontPath} is a collection, expected a single font.`);
+  return font;
 }
