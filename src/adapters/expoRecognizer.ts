@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 
 import type { TestLanguage } from '../domain/languages';
 import type { RecognitionResult, Recognizer } from '../services/recognizer';
+import { isAppInForeground } from './appState';
 import { RecognitionSession, type EndCommand } from './recognitionSession';
 
 type RecognitionRequest = { endCommand: EndCommand | null; session: RecognitionSession | null };
@@ -33,11 +34,15 @@ async function recognizeSpeech(
 ): Promise<RecognitionResult> {
   const locales = await findLocales(language).catch(() => []);
   if (locales.length === 0) return { status: 'unavailable' };
-  if (request.endCommand !== null) return { status: 'cancelled' };
 
-  // Speech authorisation is for Apple's servers, so request the microphone alone.
-  const { granted } = await ExpoSpeechRecognitionModule.requestMicrophonePermissionsAsync();
-  if (!granted) return { status: 'denied' };
+  // Android pauses the activity for every permission request, even for a granted permission.
+  const permission = await ExpoSpeechRecognitionModule.getMicrophonePermissionsAsync();
+  if (request.endCommand !== null || !isAppInForeground()) return { status: 'cancelled' };
+  if (!permission.granted) {
+    // Speech authorisation is for Apple's servers, so request the microphone alone.
+    const { granted } = await ExpoSpeechRecognitionModule.requestMicrophonePermissionsAsync();
+    if (!granted) return { status: 'denied' };
+  }
 
   for (const locale of locales) {
     if (request.endCommand !== null) return { status: 'cancelled' };
@@ -55,6 +60,7 @@ export function createExpoRecognizer(): Recognizer {
   // Native events carry no task id, so a task must end before the next one starts.
   const runExclusively = pLimit(1);
   let currentRequest: RecognitionRequest | null = null;
+  let wasLastRequestDenied = false;
 
   function endCurrentRequest(command: EndCommand): void {
     if (currentRequest === null) return;
@@ -70,16 +76,19 @@ export function createExpoRecognizer(): Recognizer {
       ),
     isPermissionDenied: () =>
       ExpoSpeechRecognitionModule.getMicrophonePermissionsAsync().then(
-        ({ status }) => status === 'denied',
+        // Android also reports `denied` for an expired one-time grant, which a prompt can renew.
+        ({ status, canAskAgain }) => status === 'denied' && (!canAskAgain || wasLastRequestDenied),
         () => false,
       ),
     start(language) {
       endCurrentRequest('abort');
       const request: RecognitionRequest = { endCommand: null, session: null };
       currentRequest = request;
-      return runExclusively(() => recognizeSpeech(language, request)).catch(() => ({
-        status: 'failed',
-      }));
+      return runExclusively(async () => {
+        const result = await recognizeSpeech(language, request);
+        wasLastRequestDenied = result.status === 'denied';
+        return result;
+      }).catch(() => ({ status: 'failed' }));
     },
     stop: () => endCurrentRequest('stop'),
     cancel: () => endCurrentRequest('abort'),

@@ -108,10 +108,32 @@ describe('microphone permission', () => {
     expect(nativeSpeech.permission).toBe('undetermined');
   });
 
+  test('an expired one-time grant is not denied, and `start` renews it', async () => {
+    nativeSpeech.permission = 'denied';
+
+    expect(await recognizer.isPermissionDenied()).toBe(false);
+    await startListening();
+    expect(nativeSpeech.isMicrophoneOn).toBe(true);
+  });
+
+  test('a permanent refusal from an earlier launch is denied', async () => {
+    Object.assign(nativeSpeech, { permission: 'denied', canAskAgain: false });
+
+    expect(await recognizer.isPermissionDenied()).toBe(true);
+  });
+
+  test('a granted permission is not requested again', async () => {
+    nativeSpeech.permission = 'granted';
+    await startListening();
+
+    expect(nativeModule.requestMicrophonePermissionsAsync).not.toHaveBeenCalled();
+    expect(nativeSpeech.isMicrophoneOn).toBe(true);
+  });
+
   test('the Android prompt, which backgrounds the app, does not cancel', async () => {
     nativeModule.requestMicrophonePermissionsAsync.mockImplementationOnce(async () => {
       appState.setState('background');
-      return { status: 'granted', granted: true };
+      return { status: 'granted', granted: true, canAskAgain: true };
     });
     await startListening();
     appState.setState('active');
@@ -232,6 +254,15 @@ describe('ending', () => {
 
     expect(await result).toEqual({ status: 'cancelled' });
     expect(nativeModule.start).not.toHaveBeenCalled();
+  });
+
+  test('the background during the locale query starts nothing', async () => {
+    const result = recognizer.start('en');
+    appState.setState('background');
+    await flushEvents();
+
+    expect(nativeModule.start).not.toHaveBeenCalled();
+    expect(await result).toEqual({ status: 'cancelled' });
   });
 
   test('`cancel` during a slow native start turns the microphone off', async () => {

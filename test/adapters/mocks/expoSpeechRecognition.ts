@@ -10,6 +10,8 @@ function createState() {
     serverOnlyLocales: [] as string[],
     permission: 'undetermined' as PermissionStatus,
     promptAnswer: 'granted' as PermissionStatus,
+    /** Android can prompt again after one refusal or an expired one-time grant. */
+    canAskAgain: true,
     startDelayMs: 0,
     isMicrophoneOn: false,
   };
@@ -35,7 +37,8 @@ export function emitEnd() {
 }
 
 function getPermission() {
-  return { status: nativeSpeech.permission, granted: nativeSpeech.permission === 'granted' };
+  const { permission, canAskAgain } = nativeSpeech;
+  return { status: permission, granted: permission === 'granted', canAskAgain };
 }
 
 // It has no `requestPermissionsAsync`, which would also request speech authorisation on iOS.
@@ -49,7 +52,7 @@ export const ExpoSpeechRecognitionModule = {
   })),
   getMicrophonePermissionsAsync: jest.fn(async () => getPermission()),
   requestMicrophonePermissionsAsync: jest.fn(async () => {
-    if (nativeSpeech.permission === 'undetermined') {
+    if (nativeSpeech.permission !== 'granted' && nativeSpeech.canAskAgain) {
       nativeSpeech.permission = nativeSpeech.promptAnswer;
     }
     return getPermission();
