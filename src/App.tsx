@@ -15,6 +15,7 @@ import { CrashBoundary } from './screens/recovery/CrashBoundary';
 import { StartupFailureScreen } from './screens/recovery/StartupFailureScreen';
 import type { Services } from './services/services';
 import type { AppRuntime } from './store/appRuntime';
+import { watchReminders } from './store/reminderSync';
 import { startApp, type StartupResult } from './store/startup';
 import { watchLocalDate } from './store/todayStore';
 import { ThemeContext } from './theme/ThemeContext';
@@ -39,6 +40,7 @@ function Providers({ language, children }: { language: Language; children: React
 function RunningApp({ runtime }: { runtime: AppRuntime }) {
   const language = useStore(runtime.profileStore, (state) => state.profile.interfaceLanguage);
   useEffect(() => watchLocalDate(runtime.todayStore, runtime.services), [runtime]);
+  useEffect(() => watchReminders(runtime), [runtime]);
   return (
     <RuntimeContext value={runtime}>
       <Providers language={language}>

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { PractiseScreen } from '../screens/practise/PractiseScreen';
+import { AttemptReviewScreen } from '../screens/progress/AttemptReviewScreen';
+import { ProgressScreen } from '../screens/progress/ProgressScreen';
 import { STACK_OPTIONS } from './stackOptions';
 import type { ProgressStackParams } from './types';
 
@@ -9,7 +10,8 @@ const Stack = createNativeStackNavigator<ProgressStackParams>();
 export function ProgressStack() {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
-      <Stack.Screen name="Progress" component={PractiseScreen} />
+      <Stack.Screen name="Progress" component={ProgressScreen} />
+      <Stack.Screen name="AttemptReview" getComponent={() => AttemptReviewScreen} />
     </Stack.Navigator>
   );
 }

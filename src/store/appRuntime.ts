@@ -5,6 +5,7 @@ import type { Services } from '../services/services';
 import { createPackStore } from './packStore';
 import { createProfileStore } from './profileStore';
 import { createProgressStore } from './progressStore';
+import { createReminderStore } from './reminderStore';
 import { createToastStore } from './toastStore';
 import { createTodayStore } from './todayStore';
 
@@ -30,6 +31,7 @@ export function createAppRuntime(services: Services, profile: Profile) {
     todayStore: createTodayStore(services),
     profileStore: createProfileStore(services, profile, reportWriteError),
     progressStore: createProgressStore(database),
+    reminderStore: createReminderStore(),
     packStore: createPackStore({
       packServices: services.packServices,
       database,

@@ -15,13 +15,16 @@ export type RowProps = {
   subtitle?: string;
   /** The language of `title` and `subtitle`; the interface language when omitted. */
   language?: Language;
+  /** Overrides `language` for `subtitle`. */
+  subtitleLanguage?: Language;
   icon?: LucideIcon;
   accent?: Accent;
   trailing?: ReactNode;
 };
 
 /** An icon tile, a title with its subtitle, and a trailing element. */
-export function Row({ title, subtitle, language, icon, accent, trailing }: RowProps) {
+export function Row(props: RowProps) {
+  const { title, subtitle, language, subtitleLanguage = language, icon, accent, trailing } = props;
   return (
     <View style={styles.row}>
       {icon && <IconTile icon={icon} accent={accent} />}
@@ -30,7 +33,7 @@ export function Row({ title, subtitle, language, icon, accent, trailing }: RowPr
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="small" color="secondary" language={language}>
+          <AppText variant="small" color="secondary" language={subtitleLanguage}>
             {subtitle}
           </AppText>
         )}

@@ -1,0 +1,95 @@
+import Download from 'lucide-react-native/icons/download';
+import Pause from 'lucide-react-native/icons/pause';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { PackStoreState } from '../../store/packStore';
+import { spacing } from '../../theme/tokens';
+import { Button } from '../ui/Button';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { getPackMegabytes } from './packText';
+
+type Props = { pack: PackStoreState };
+
+const TRANSFER_BUTTONS = {
+  downloading: { action: 'pause', icon: Pause, labelKey: 'pack.pause', variant: 'tinted' },
+  paused: { action: 'download', icon: Download, labelKey: 'pack.resume', variant: 'primary' },
+  failed: { action: 'download', icon: RotateCw, labelKey: 'common.tryAgain', variant: 'primary' },
+} as const;
+
+function InstalledPackButtons({ pack }: Props) {
+  const { t } = useTranslation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const size = getPackMegabytes(pack);
+  return (
+    <>
+      {pack.isUpdateAvailable && (
+        <Button
+          icon={Download}
+          label={t('pack.update', { size })}
+          onPress={() => void pack.download()}
+          testID="pack-update"
+        />
+      )}
+      <Button
+        variant="secondary"
+        icon={Trash}
+        label={t('pack.delete.action', { size })}
+        onPress={() => setIsConfirming(true)}
+        testID="pack-delete"
+      />
+      {isConfirming && (
+        <ConfirmSheet
+          title={t('pack.delete.title')}
+          message={t('pack.delete.message')}
+          confirmLabel={t('pack.delete.confirm')}
+          onConfirm={() => void pack.remove()}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function PackButtons({ pack }: Props) {
+  const { t } = useTranslation();
+  if (pack.state === 'ready') return <InstalledPackButtons pack={pack} />;
+  if (pack.state === 'absent') {
+    return (
+      <Button
+        label={t('pack.download', { size: getPackMegabytes(pack) })}
+        onPress={() => void pack.download()}
+        testID="pack-download"
+      />
+    );
+  }
+
+  const { action, icon, labelKey, variant } = TRANSFER_BUTTONS[pack.state];
+  return (
+    <View style={styles.buttons}>
+      <Button
+        variant={variant}
+        icon={icon}
+        label={t(labelKey)}
+        onPress={() => void pack[action]()}
+        testID={`pack-${action}`}
+        style={styles.button}
+      />
+      <Button
+        variant="secondary"
+        label={t('common.cancel')}
+        onPress={() => void pack.cancel()}
+        testID="pack-cancel"
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, maxWidth: '100%' },
+});

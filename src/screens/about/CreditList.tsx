@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/ui/AppText';
+import { DirectionView } from '../../components/ui/DirectionView';
+import { LinkRow, RowGroup } from '../../components/ui/RowGroup';
+import { Sheet } from '../../components/ui/Sheet';
+import { CREDIT_CATEGORIES, CREDITS, getLicenceParagraphs, type Credit } from '../../data/licences';
+import { spacing } from '../../theme/tokens';
+
+export function CreditList() {
+  const { t } = useTranslation();
+  const [openCredit, setOpenCredit] = useState<Credit | null>(null);
+  return (
+    <>
+      <View style={styles.heading}>
+        <AppText variant="heading" role="heading">
+          {t('about.creditsTitle')}
+        </AppText>
+        <AppText variant="small" color="secondary">
+          {t('about.creditsHint')}
+        </AppText>
+      </View>
+      {CREDIT_CATEGORIES.map((category) => (
+        <RowGroup key={category} title={t(`about.credits.${category}`)}>
+          {CREDITS.filter((credit) => credit.category === category).map((credit) => (
+            <LinkRow
+              key={credit.name}
+              title={credit.name}
+              subtitle={credit.licenceName}
+              language="en"
+              onPress={() => setOpenCredit(credit)}
+            />
+          ))}
+        </RowGroup>
+      ))}
+      {openCredit && (
+        <Sheet title={openCredit.name} onClose={() => setOpenCredit(null)}>
+          <DirectionView language="en" tabIndex={0} style={styles.paragraphs}>
+            {getLicenceParagraphs(openCredit).map((paragraph, index) => (
+              <AppText key={index} variant="small" language="en" selectable>
+                {paragraph}
+              </AppText>
+            ))}
+          </DirectionView>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { marginTop: spacing.lg },
+  paragraphs: { gap: spacing.md },
+});

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { SpotPicture } from '../../components/illustrations/SpotPicture';
+import { PackPanel } from '../../components/pack/PackPanel';
+import { PhraseRow } from '../../components/phrase/PhraseRow';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { Header } from '../../components/ui/Header';
+import { Screen } from '../../components/ui/Screen';
+import { getWording, SAMPLE_PHRASE_ID } from '../../data/content';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useIsCompact } from '../../hooks/useScreenSize';
+import { spacing } from '../../theme/tokens';
+
+export function FrenchPackScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isCompact = useIsCompact();
+  const isPlayable = useStore(useRuntime().packStore, (state) => state.isPlayable);
+
+  const footer = isPlayable && (
+    <Button label={t('common.continue')} onPress={() => navigation.goBack()} testID="pack-done" />
+  );
+
+  return (
+    <Screen header={<Header exit="close" />} footer={footer}>
+      <View style={styles.introduction}>
+        <SpotPicture
+          name={isPlayable ? 'opening_statement' : 'download'}
+          width={isCompact ? 120 : 220}
+        />
+        <AppText variant={isCompact ? 'heading' : 'title'} align="center" role="heading">
+          {t(isPlayable ? 'pack.screen.readyTitle' : 'pack.screen.title')}
+        </AppText>
+      </View>
+      {isPlayable && <PhraseRow {...getWording(SAMPLE_PHRASE_ID)} language="fr" />}
+      <PackPanel />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Hand from 'lucide-react-native/icons/hand';
+import Headphones from 'lucide-react-native/icons/headphones';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Timer from 'lucide-react-native/icons/timer';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LinkCard } from '../../components/ui/Row';
+import type { Attempt } from '../../domain/attempt';
+import { useAttemptCaption } from './useAttemptCaption';
+
+const APPEARANCES = {
+  passed: { icon: CircleCheck, accent: 'success', labelKey: 'session.result.passed' },
+  notPassed: { icon: RotateCcw, accent: 'warning', labelKey: 'session.result.notPassed' },
+  quiz: { icon: Headphones, accent: 'primary', labelKey: 'common.modes.quiz' },
+  drill: { icon: Timer, accent: 'primary', labelKey: 'common.modes.drill' },
+  signals: { icon: Hand, accent: 'primary', labelKey: 'common.modes.signals' },
+} as const;
+
+export const AttemptRow = memo(function AttemptRow({ attempt }: { attempt: Attempt }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { mode, correctCount, totalCount } = attempt;
+  const verdict = attempt.isPassed ? 'passed' : 'notPassed';
+  const { icon, accent, labelKey } = APPEARANCES[mode === 'full' ? verdict : mode];
+  const score = t('common.countOfTotal', { value: correctCount, total: totalCount });
+  return (
+    <LinkCard
+      icon={icon}
+      accent={accent}
+      title={`${score} · ${t(labelKey)}`}
+      subtitle={useAttemptCaption(attempt)}
+      onPress={() => navigation.navigate('AttemptReview', { attempt })}
+      testID="attempt"
+    />
+  );
+});

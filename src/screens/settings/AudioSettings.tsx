@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { LabelledPlayButton } from '../../components/phrase/PlayButton';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { SAMPLE_PHRASE_ID } from '../../data/content';
+import { VOICES } from '../../domain/clip';
+import { useHeardLanguage, useProfile, useUpdateProfile } from '../../hooks/useProfile';
+import { spacing } from '../../theme/tokens';
+
+export function AudioSettings() {
+  const { t } = useTranslation();
+  const { defaultVoice, defaultSpeed } = useProfile();
+  const updateProfile = useUpdateProfile();
+  const heardLanguage = useHeardLanguage();
+  return (
+    <RowGroup title={t('settings.groups.audio')}>
+      <View style={styles.controls}>
+        <SegmentedControl
+          label={t('settings.voice.label')}
+          options={VOICES.map((voice) => ({ value: voice, label: t(`settings.voice.${voice}`) }))}
+          value={defaultVoice}
+          onChange={(voice) => updateProfile({ defaultVoice: voice })}
+        />
+        <SegmentedControl
+          label={t('settings.speed.label')}
+          options={[
+            { value: 'normal', label: t('settings.speed.normal') },
+            { value: 'slow', label: t('common.slow') },
+          ]}
+          value={defaultSpeed}
+          onChange={(speed) => updateProfile({ defaultSpeed: speed })}
+        />
+        <LabelledPlayButton
+          phraseId={SAMPLE_PHRASE_ID}
+          language={heardLanguage}
+          label={t('settings.playSample')}
+          isPill={false}
+        />
+      </View>
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: spacing.sm, paddingVertical: spacing.md + 2 },
+});
