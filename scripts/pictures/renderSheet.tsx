@@ -4,9 +4,9 @@ import path from 'node:path';
 
 import { chromium } from '@playwright/test';
 import { build } from 'esbuild';
-import which from 'which';
 
 import { darkTheme } from '../../src/theme/tokens';
+import { getLaunchOptions } from '../automation/chromium';
 import { readMeanings } from '../content/readMeanings';
 import { buildPictureGroups } from './pictureGroups';
 
@@ -40,8 +40,7 @@ async function bundlePage(): Promise<string> {
 
 async function renderSheets(): Promise<void> {
   const script = await bundlePage();
-  const executablePath = which.sync('chromium', { nothrow: true }) ?? undefined;
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch(getLaunchOptions());
   try {
     const page = await browser.newPage({ deviceScaleFactor: 1.5 });
     page.on('pageerror', (error) => console.error(error));

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsCompact } from '../../hooks/useScreenSize';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
 import { MeaningPicture } from '../phrase/MeaningPicture';
@@ -14,6 +15,7 @@ type Props = ChoicesProps & { hasCaptions: boolean };
 
 export function PictureChoices(props: Props) {
   const styles = useStyles();
+  const isCompact = useIsCompact();
   const { t } = useTranslation();
   return (
     <RiseIn style={styles.grid}>
@@ -33,7 +35,11 @@ export function PictureChoices(props: Props) {
             <MeaningPicture meaning={choice} borderRadius={0} />
             {props.hasCaptions && (
               <View style={styles.caption}>
-                <MeaningText meaningId={choice.id} variant="small" align="center" />
+                <MeaningText
+                  meaningId={choice.id}
+                  variant={isCompact ? 'caption' : 'small'}
+                  align="center"
+                />
               </View>
             )}
             {(state === 'correct' || state === 'incorrect') && (

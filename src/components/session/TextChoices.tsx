@@ -15,7 +15,8 @@ import { BADGE_SIZE, VerdictBadge } from './VerdictBadge';
 export function TextChoices(props: ChoicesProps) {
   const styles = useStyles();
   const { meaningLanguage } = useProfile();
-  const gap = useIsCompact() ? spacing.xs : spacing.sm;
+  const isCompact = useIsCompact();
+  const gap = isCompact ? spacing.xs : spacing.sm;
   return (
     <RiseIn>
       <DirectionView language={meaningLanguage} style={{ gap }}>
@@ -45,6 +46,7 @@ export function TextChoices(props: ChoicesProps) {
               )}
               <MeaningText
                 meaningId={choice.id}
+                variant={isCompact ? 'small' : 'body'}
                 color={state === 'unchosen' ? 'secondary' : 'default'}
                 style={styles.text}
               />

@@ -30,38 +30,60 @@ export function FeedbackCard({ session, question }: Props) {
   const wrongChoice = choices.find(
     ({ id }) => id === session.answer?.chosenId && id !== meaning.id,
   );
+  const hasPicture = meaning.illustrationId !== null;
+  const hasNote = meaning.note !== null;
+  // Without a note there is room for a large picture above the text.
+  const isStacked = !isCompact && (!hasNote || !hasPicture);
+  const align = isStacked ? 'center' : 'start';
   const isLongPhrase = getPlainText(phrase, language).length > LONG_PHRASE_LENGTH;
   const regularVariant = isLongPhrase ? 'body' : 'heading';
+
+  const texts = (
+    <View style={!isStacked && styles.fill}>
+      {!isCompact && meaning.kind === 'instruction' && (
+        <AppText variant="small" color="secondary" align={align}>
+          {t('session.examinerSaid')}
+        </AppText>
+      )}
+      <PhraseText
+        phrase={phrase}
+        language={language}
+        variant={isCompact ? 'small' : regularVariant}
+        weight="bold"
+        align={align}
+      />
+      {testLanguage !== language && (
+        <PhraseText
+          phrase={phrase}
+          language={testLanguage}
+          variant="small"
+          color="secondary"
+          align={align}
+        />
+      )}
+    </View>
+  );
 
   return (
     <RiseIn testID="feedback" style={[styles.card, isCompact && styles.compactCard]}>
       <ScrollView nestedScrollEnabled tabIndex={0} contentContainerStyle={styles.content}>
-        <View style={styles.row}>
-          {meaning.illustrationId !== null && (
-            <MeaningPicture meaning={meaning} width={isCompact ? 80 : 140} />
-          )}
-          <View style={styles.fill}>
-            {!isCompact && meaning.kind === 'instruction' && (
-              <AppText variant="small" color="secondary">
-                {t('session.examinerSaid')}
-              </AppText>
+        {isStacked ? (
+          <>
+            {!hasNote && (
+              <View style={styles.pictureArea}>
+                <View style={styles.largePicture}>
+                  <MeaningPicture meaning={meaning} borderRadius={radius.md} />
+                </View>
+              </View>
             )}
-            <PhraseText
-              phrase={phrase}
-              language={language}
-              variant={isCompact ? 'small' : regularVariant}
-              weight="bold"
-            />
-            {testLanguage !== language && (
-              <PhraseText
-                phrase={phrase}
-                language={testLanguage}
-                variant="small"
-                color="secondary"
-              />
-            )}
+            {texts}
+          </>
+        ) : (
+          <View style={styles.row}>
+            {hasPicture && <MeaningPicture meaning={meaning} width={isCompact ? 80 : 140} />}
+            {texts}
           </View>
-        </View>
+        )}
         {!isCompact && <MeaningNote meaningId={meaning.id} />}
       </ScrollView>
       {session.status === 'answered' && (
@@ -98,9 +120,11 @@ const useStyles = createThemedStyles((theme) => ({
     backgroundColor: theme.surface,
   },
   compactCard: { gap: spacing.xs, padding: spacing.sm },
-  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
+  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm + 2 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
+  pictureArea: { flexGrow: 1, minHeight: 72, maxHeight: 200, alignItems: 'center' },
+  largePicture: { position: 'absolute', height: '100%', aspectRatio: 4 / 3 },
   buttons: { flexDirection: 'row', gap: spacing.sm },
   button: { flexGrow: 1, flexShrink: 1 },
 }));

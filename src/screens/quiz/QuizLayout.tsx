@@ -37,6 +37,19 @@ export function QuizLayout({ session, question, prompt, isClipPlaying, children 
   const isLastItem = itemIndex === questions.length - 1;
   const minHeight = STAGE_HEIGHTS[isCompact ? 'compact' : 'regular'] * Math.max(1, fontScale);
 
+  // The verdict is pinned, so that it shows even after scrolling to the last choice.
+  const header = (
+    <>
+      <SessionHeader itemIndex={itemIndex} itemCount={questions.length} />
+      <View style={styles.prompt}>
+        <SessionPrompt
+          prompt={status === 'unplayable' ? t('session.notScored') : prompt}
+          answer={answer}
+          isClipPlaying={isClipPlaying}
+        />
+      </View>
+    </>
+  );
   const footer = (
     <>
       {session.hasSaveError && <SaveErrorNotice onRetry={session.saveAttempt} />}
@@ -51,17 +64,12 @@ export function QuizLayout({ session, question, prompt, isClipPlaying, children 
 
   return (
     <Screen
-      header={<SessionHeader itemIndex={itemIndex} itemCount={questions.length} />}
+      header={header}
       footer={footer}
       scrollKey={itemIndex}
       contentStyle={[styles.content, isCompact && styles.compactContent]}
     >
       <EnglishAudioBanner heardLanguage={attempt.language} />
-      <SessionPrompt
-        prompt={status === 'unplayable' ? t('session.notScored') : prompt}
-        answer={answer}
-        isClipPlaying={isClipPlaying}
-      />
       {/* The stage's height does not depend on its content, so the choices never move. */}
       <View style={[{ minHeight }, !isCompact && styles.growingStage]}>
         <View style={StyleSheet.absoluteFill}>
@@ -80,6 +88,7 @@ export function QuizLayout({ session, question, prompt, isClipPlaying, children 
 }
 
 const styles = StyleSheet.create({
+  prompt: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs + 2 },
   content: { paddingBottom: spacing.xs },
   compactContent: { gap: spacing.xs + 2, paddingTop: 0 },
   growingStage: { flexGrow: 1 },

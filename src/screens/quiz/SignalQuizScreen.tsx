@@ -29,7 +29,7 @@ export function SignalQuizScreen({ route }: StaticScreenProps<{ phraseIds?: stri
     <QuizLayout session={session} question={question} prompt={t('session.signalPrompt')}>
       <View accessible role="img" aria-label={description} style={styles.card}>
         <View style={styles.picture}>
-          <MeaningPicture meaning={question.meaning} />
+          <MeaningPicture meaning={question.meaning} borderRadius={0} />
         </View>
       </View>
     </QuizLayout>
@@ -44,5 +44,5 @@ const useStyles = createThemedStyles((theme) => ({
     overflow: 'hidden',
     backgroundColor: theme.primary.tint,
   },
-  picture: { height: '100%', maxWidth: '100%', aspectRatio: 4 / 3, justifyContent: 'center' },
+  picture: { height: '100%', maxWidth: '100%', aspectRatio: 4 / 3, justifyContent: 'flex-end' },
 }));
