@@ -2,14 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { getMeanings } from '../../src/data/content';
 import { getTranslation } from '../../src/data/translations';
-import { pressElement, pressTestId, pressText, readRows, renderApp } from '../support/renderApp';
+import { pressElement, pressTestId, readRows, renderApp } from '../support/renderApp';
 
 const SIGNALS = getMeanings('G2', 'signals');
 
 async function openSignals() {
   const services = await renderApp();
   await pressTestId('tab-learn');
-  await pressText('Hand signals');
+  await pressTestId('hand-signals');
   return services;
 }
 

@@ -18,7 +18,7 @@ async function openPhrase(phraseId = 'say_repeat_1', { profile = {}, recognizer 
     prepareServices: (fakes) => Object.assign(fakes.recognizer, recognizer),
   });
   await pressTestId('tab-learn');
-  await pressText('Phrases you say');
+  await pressTestId('phrases-you-say');
   await pressTestId(phraseId);
   return services;
 }

@@ -61,13 +61,7 @@ export function SignalCard({ meaning }: Props) {
         {isFlipped ? (
           <>
             <PhraseText phrase={phrase} language={testLanguage} weight="bold" align="center" />
-            <MeaningText
-              meaningId={meaning.id}
-              variant="small"
-              weight="semibold"
-              color="primary"
-              align="center"
-            />
+            <MeaningText meaningId={meaning.id} variant="small" color="primary" align="center" />
             <AppText variant="caption" color="secondary" align="center" language={meaningLanguage}>
               {note}
             </AppText>
@@ -98,15 +92,15 @@ const useStyles = createThemedStyles((theme) => ({
     backgroundColor: theme.primary.tint,
   },
   flippedCard: { borderColor: theme.primary.fill, backgroundColor: theme.card },
-  front: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.lg },
+  front: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: spacing.xxl },
   back: {
     flexGrow: 1,
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingTop: spacing.md,
-    paddingHorizontal: spacing.sm,
-    paddingBottom: minimumHeight.touchTarget + spacing.lg,
+    paddingTop: spacing.xl,
+    paddingHorizontal: spacing.xs,
+    paddingBottom: minimumHeight.touchTarget + spacing.md,
   },
-  flipIcon: { position: 'absolute', end: spacing.sm, bottom: spacing.sm },
+  flipIcon: { position: 'absolute', end: spacing.sm, top: spacing.sm },
   play: { position: 'absolute', alignSelf: 'center', bottom: spacing.sm },
 }));

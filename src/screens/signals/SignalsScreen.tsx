@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
+import { DirectionView } from '../../components/ui/DirectionView';
 import { Header } from '../../components/ui/Header';
 import { Screen } from '../../components/ui/Screen';
 import { SectionHeading } from '../../components/ui/SectionHeading';
@@ -40,7 +41,8 @@ export function SignalsScreen() {
             title={t(`signals.types.${signalType}.title`)}
             hint={t(`signals.types.${signalType}.hint`)}
           />
-          <View style={styles.grid}>
+          {/* Never mirrored, so the signal for "left" stays on the left of its pair. */}
+          <DirectionView language="en" style={styles.grid}>
             {signals
               .filter((meaning) => meaning.signalType === signalType)
               .map((meaning) => (
@@ -48,7 +50,7 @@ export function SignalsScreen() {
                   <SignalCard meaning={meaning} />
                 </View>
               ))}
-          </View>
+          </DirectionView>
         </Fragment>
       ))}
     </Screen>
@@ -56,8 +58,7 @@ export function SignalsScreen() {
 }
 
 const styles = StyleSheet.create({
-  // The grid is never mirrored, so the signal for "left" stays on the left of its pair.
-  grid: { direction: 'ltr', flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   cell: { width: '50%', padding: spacing.xs },
   wideCell: { width: '100%' },
 });

@@ -1,4 +1,5 @@
 import Mic from 'lucide-react-native/icons/mic';
+import Square from 'lucide-react-native/icons/square';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -20,6 +21,7 @@ export function MicrophoneButton({ isListening, isRetry, onPress }: Props) {
   const isLargeText = useIsLargeText();
   const isCompact = useIsCompact() || isLargeText;
   const diameter = DIAMETERS[isCompact ? 'compact' : 'regular'];
+  const hasWaveform = isListening && !isCompact;
   const idleLabel = t(isRetry ? 'speech.speakAgain' : 'speech.speak');
 
   // The accessibility label does not change on a tap: the microphone would hear the screen reader.
@@ -36,12 +38,18 @@ export function MicrophoneButton({ isListening, isRetry, onPress }: Props) {
             styles.circle,
             { minWidth: diameter, height: diameter },
             isListening && styles.listeningCircle,
+            hasWaveform && styles.wideCircle,
           ]}
         >
-          {isListening ? (
+          {hasWaveform ? (
             <Waveform isPlaying color={palette.white} />
           ) : (
-            <Icon icon={Mic} color="white" size={diameter * 0.42} />
+            <Icon
+              icon={isListening ? Square : Mic}
+              isFilled={isListening}
+              color="white"
+              size={diameter * 0.42}
+            />
           )}
         </View>
       </View>
@@ -59,7 +67,12 @@ export function MicrophoneButton({ isListening, isRetry, onPress }: Props) {
 }
 
 const useStyles = createThemedStyles((theme) => ({
-  button: { alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
   compactButton: { flexDirection: 'row' },
   halo: { padding: spacing.sm, borderRadius: radius.full, backgroundColor: theme.primary.tint },
   listeningHalo: { backgroundColor: theme.error.tint },
@@ -69,6 +82,7 @@ const useStyles = createThemedStyles((theme) => ({
     borderRadius: radius.full,
     backgroundColor: theme.primary.solid,
   },
-  listeningCircle: { paddingHorizontal: spacing.lg, backgroundColor: theme.error.solid },
+  listeningCircle: { backgroundColor: theme.error.solid },
+  wideCircle: { paddingHorizontal: spacing.lg },
   label: { flexShrink: 1 },
 }));
