@@ -1,4 +1,4 @@
-import { memo, useEffect, useMemo, useRef } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
 
@@ -19,15 +19,13 @@ function renderResult({ item }: ListRenderItemInfo<Wording>) {
 
 export const SearchResults = memo(function SearchResults({ index, query, onClear }: Props) {
   const { t } = useTranslation();
-  const list = useRef<FlatList<Wording>>(null);
   const results = useMemo(() => searchWordings(index, query), [index, query]);
-
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
 
   return (
     <FlatList
+      // A new list starts at the top with one small batch; a reused one renders its whole window.
+      key={query}
       {...WORDING_LIST_PROPS}
-      ref={list}
       data={results}
       renderItem={renderResult}
       keyboardShouldPersistTaps="handled"

@@ -11,6 +11,7 @@ import { Chevron, Row } from '../../components/ui/Row';
 import { Touchable } from '../../components/ui/Touchable';
 import type { SectionId } from '../../domain/content';
 import { toPercent, type MasterySummary } from '../../domain/mastery';
+import { useIsCompact } from '../../hooks/useScreenSize';
 import { createThemedStyles, useTheme } from '../../theme/ThemeContext';
 import { palette, radius, spacing } from '../../theme/tokens';
 
@@ -25,11 +26,12 @@ export function SectionLink({ sectionId, mastery, isFirst, isLast }: Props) {
   const theme = useTheme();
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isCompact = useIsCompact();
   const { icon, accent } = SECTION_STYLES[sectionId];
   const subtitle = [
     t('common.phraseCount', { count: mastery.phraseCount }),
     t('common.percentMastered', { percent: toPercent(mastery.ratio) }),
-  ].join(' · ');
+  ].join(isCompact ? '\n' : ' · ');
 
   return (
     <Touchable
