@@ -1,4 +1,8 @@
-import { getReminderTimestamps, REMINDER_DAY_COUNT } from '../../src/domain/reminders';
+import {
+  getFirstReminderDate,
+  getReminderTimestamps,
+  REMINDER_DAY_COUNT,
+} from '../../src/domain/reminders';
 
 function getReminders(time: string, firstDate: string, currentTime: string): string[] {
   return getReminderTimestamps({ time, firstDate }, Date.parse(currentTime)).map((timestamp) =>
@@ -32,4 +36,13 @@ test('a time that daylight saving skips fires an hour later on that day', () => 
 
 test('a leap day gets a reminder', () => {
   expect(getReminders('09:00', '2028-02-28', '2028-01-01T00:00Z')[1]).toBe('2028-02-29T14:00');
+});
+
+test('getFirstReminderDate skips each counted day, also one later than today', () => {
+  const studyDays = [
+    { date: '2027-01-11', itemsAnswered: 10 },
+    { date: '2027-01-12', itemsAnswered: 14 },
+    { date: '2027-01-13', itemsAnswered: 9 },
+  ];
+  expect(getFirstReminderDate(studyDays, '2027-01-11')).toBe('2027-01-13');
 });

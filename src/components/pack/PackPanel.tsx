@@ -80,12 +80,12 @@ export function PackPanel() {
       {failureText && (
         <Notice icon={failure.reason === 'offline' ? WifiOff : CircleAlert} message={failureText} />
       )}
+      <PackButtons pack={pack} />
       {hintKey && (
-        <AppText variant="small" color="secondary">
+        <AppText variant="small" color="secondary" align="center">
           {t(hintKey)}
         </AppText>
       )}
-      <PackButtons pack={pack} />
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -11,16 +11,17 @@ import { Screen } from '../../components/ui/Screen';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { findWording } from '../../data/content';
 import { readAttemptItems } from '../../db/attempts';
+import type { Attempt } from '../../domain/attempt';
 import { useHistoryQuery } from '../../hooks/useProgress';
-import type { ProgressStackParams } from '../../navigation/types';
 import { spacing } from '../../theme/tokens';
 import { ReviewRow } from './ReviewRow';
 import { useAttemptCaption } from './useAttemptCaption';
 
-type Props = NativeStackScreenProps<ProgressStackParams, 'AttemptReview'>;
+type Props = StaticScreenProps<{ attempt: Attempt }>;
 
-export function AttemptReviewScreen({ route, navigation }: Props) {
+export function AttemptReviewScreen({ route }: Props) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { attempt } = route.params;
   const caption = useAttemptCaption(attempt);
   const [filter, setFilter] = useState<'all' | 'missed'>('all');
@@ -33,7 +34,7 @@ export function AttemptReviewScreen({ route, navigation }: Props) {
   // A reset in Settings deletes the attempt while this screen stays mounted in its tab.
   const isDeleted = storedItems.length === 0;
   useEffect(() => {
-    if (isDeleted) navigation.popToTop();
+    if (isDeleted) navigation.dispatch(StackActions.popToTop());
   }, [isDeleted, navigation]);
 
   const listHeader = (

@@ -95,7 +95,7 @@ function StreakFigure({ kind, dayCount }: { kind: 'current' | 'best'; dayCount: 
         </AppText>
       </View>
       <AppText variant="small" color="secondary">
-        {t(`progress.${kind}Streak`)}
+        {t(isCurrent && dayCount === 0 ? 'home.streakStart' : `progress.${kind}Streak`)}
       </AppText>
     </View>
   );
