@@ -76,7 +76,7 @@ test('the splash screen hides only on request', () => {
   expect(hide).toHaveBeenCalledTimes(1);
 });
 
-test('each change between foreground and background is reported once', () => {
+test('each change of app state is reported once, and inactive is not the foreground', () => {
   const appState = mockAppState();
   const listener = jest.fn();
   const unsubscribe = device.subscribeToAppState(listener);
@@ -86,7 +86,7 @@ test('each change between foreground and background is reported once', () => {
   unsubscribe();
   appState.setState('background');
 
-  expect(listener.mock.calls).toEqual([[false], [true]]);
+  expect(listener.mock.calls).toEqual([[false], [true], [false], [true]]);
 });
 
 test('an intercepted back press runs the handler and is consumed, until it is released', () => {
