@@ -15,6 +15,7 @@ const DEFAULT_SETTINGS = {
   dayOffset: 0,
   isForeground: true,
   playbackRate: 1,
+  contentMultiplier: 1,
   audioFault: 'none' as (typeof AUDIO_FAULTS)[number],
   databaseFault: 'none' as (typeof DATABASE_FAULTS)[number],
   isOffline: false,
