@@ -6,14 +6,18 @@ import subsetFont from 'subset-font';
 
 import { LANGUAGE_DETAILS, type Language } from '../../src/domain/languages';
 import { getTypeface } from '../../src/theme/typefaces';
+import { createArabicFont } from './arabicFont';
 import { extractFace } from './extractFace';
-import { FONT_STYLES, getFontPath, SUBSET_LANGUAGES, type FontStyle } from './fontFiles';
+import {
+  FONT_STYLES,
+  getFontPath,
+  LICENSE_NAME_IDS,
+  SUBSET_LANGUAGES,
+  type FontStyle,
+} from './fontFiles';
 import { COMMON_CHARACTERS, listLanguageTexts } from './shownTexts';
 
 const DEBIAN_FONT_DIRECTORY = '/usr/share/fonts/opentype/noto';
-
-// The name records that hold the licence text and its URL.
-const LICENSE_NAME_IDS = [13, 14];
 
 function readCollection(sourceDirectory: string, style: FontStyle): Buffer {
   const filePath = path.join(sourceDirectory, `NotoSansCJK-${style}.ttc`);
@@ -30,6 +34,11 @@ function getSubsetText(language: Language): string {
   ].join('');
 }
 
+function writeFont(outputPath: string, font: Buffer): void {
+  writeFileSync(outputPath, font);
+  console.log(`${path.basename(outputPath)}: ${Math.round(font.length / 1024)} KiB`);
+}
+
 async function buildFonts(): Promise<void> {
   const { values } = parseArgs({
     options: { 'source-directory': { type: 'string', default: DEBIAN_FONT_DIRECTORY } },
@@ -44,10 +53,9 @@ async function buildFonts(): Promise<void> {
         // The closure would retain vertical forms and the glyphs of the other regions.
         noLayoutClosure: true,
       });
-      const outputPath = getFontPath(language, style);
-      writeFileSync(outputPath, subset);
-      console.log(`${path.basename(outputPath)}: ${Math.round(subset.length / 1024)} KiB`);
+      writeFont(getFontPath(language, style), subset);
     }
+    writeFont(getFontPath('ar', style), await createArabicFont(style));
   }
 }
 

@@ -1,3 +1,8 @@
+declare module '*.ttf' {
+  const assetId: number;
+  export default assetId;
+}
+
 declare module '*.otf' {
   const assetId: number;
   export default assetId;

@@ -2,8 +2,6 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
-import { NotoSansArabic_400Regular } from '@expo-google-fonts/noto-sans-arabic/400Regular';
-import { NotoSansArabic_700Bold } from '@expo-google-fonts/noto-sans-arabic/700Bold';
 import { NotoSansDevanagari_400Regular } from '@expo-google-fonts/noto-sans-devanagari/400Regular';
 import { NotoSansDevanagari_700Bold } from '@expo-google-fonts/noto-sans-devanagari/700Bold';
 import { NotoSansGujarati_400Regular } from '@expo-google-fonts/noto-sans-gujarati/400Regular';
@@ -14,6 +12,8 @@ import { NotoSansTamil_400Regular } from '@expo-google-fonts/noto-sans-tamil/400
 import { NotoSansTamil_700Bold } from '@expo-google-fonts/noto-sans-tamil/700Bold';
 import { loadAsync, type FontSource } from 'expo-font';
 
+import NotoSansArabic_400Regular from '../../assets/fonts/NotoSansArabic_400Regular.ttf';
+import NotoSansArabic_700Bold from '../../assets/fonts/NotoSansArabic_700Bold.ttf';
 import NotoSansCJKhk_400Regular from '../../assets/fonts/NotoSansCJKhk_400Regular.otf';
 import NotoSansCJKhk_700Bold from '../../assets/fonts/NotoSansCJKhk_700Bold.otf';
 import NotoSansCJKkr_400Regular from '../../assets/fonts/NotoSansCJKkr_400Regular.otf';
@@ -21,7 +21,7 @@ import NotoSansCJKkr_700Bold from '../../assets/fonts/NotoSansCJKkr_700Bold.otf'
 import NotoSansCJKsc_400Regular from '../../assets/fonts/NotoSansCJKsc_400Regular.otf';
 import NotoSansCJKsc_700Bold from '../../assets/fonts/NotoSansCJKsc_700Bold.otf';
 import type { Language } from '../domain/languages';
-import { getMinimumLineHeight, getTypeface, type Typeface } from './typefaces';
+import { getMinimumLineHeight, getOpticalScale, getTypeface, type Typeface } from './typefaces';
 
 export type FontWeight = 'regular' | 'semibold' | 'bold' | 'extrabold';
 
@@ -48,6 +48,10 @@ export function getFontFamily(language: Language, weight: FontWeight): string {
   const typeface = getTypeface(language);
   const shippedWeight = typeface === 'Inter' || weight === 'regular' ? weight : 'bold';
   return `${typeface}_${WEIGHT_SUFFIXES[shippedWeight]}`;
+}
+
+export function getFontSize(language: Language, nominalSize: number): number {
+  return Math.round(nominalSize * getOpticalScale(language));
 }
 
 export function getLineHeight(language: Language, fontSize: number): number {

@@ -28,12 +28,19 @@ const MINIMUM_LINE_HEIGHTS: Partial<Record<Language, number>> = {
   yue: 1.38,
   ko: 1.38,
   vi: 1.49,
-  ur: 1.85,
-  fa: 1.85,
-  ar: 2.03,
+  ur: 1.58,
+  fa: 1.58,
+  ar: 1.68,
 };
 
 const INTER_MINIMUM_LINE_HEIGHT = 1.2;
+
+// Tamil letters are wider than Latin ones of the same size, and Tamil words are long.
+const OPTICAL_SCALES: Partial<Record<Language, number>> = { ta: 0.88 };
+
+export function getOpticalScale(language: Language): number {
+  return OPTICAL_SCALES[language] ?? 1;
+}
 
 export function getTypeface(language: Language): Typeface {
   return TYPEFACES[LANGUAGE_DETAILS[language].script];

@@ -3,7 +3,7 @@ import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import { getDirection, type Language } from '../../domain/languages';
 import { useInterfaceLanguage } from '../../i18n/LanguageContext';
-import { getFontFamily, getLineHeight, type FontWeight } from '../../theme/fonts';
+import { getFontFamily, getFontSize, getLineHeight, type FontWeight } from '../../theme/fonts';
 import { useTheme } from '../../theme/ThemeContext';
 import { fontSize, palette, type Accent, type Theme } from '../../theme/tokens';
 
@@ -54,11 +54,12 @@ export function AppText({
   const interfaceLanguage = useInterfaceLanguage();
   const textLanguage = language ?? interfaceLanguage;
   const direction = getDirection(textLanguage);
+  const size = getFontSize(textLanguage, fontSize[variant]);
   const textStyle: TextStyle = {
     color: getTextColor(theme, color),
     fontFamily: getFontFamily(textLanguage, weight),
-    fontSize: fontSize[variant],
-    lineHeight: getLineHeight(textLanguage, fontSize[variant]),
+    fontSize: size,
+    lineHeight: getLineHeight(textLanguage, size),
     textAlign: TEXT_ALIGNMENTS[align],
     writingDirection: direction,
   };
