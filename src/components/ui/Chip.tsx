@@ -13,14 +13,15 @@ type Props = {
   onPress: () => void;
   icon?: LucideIcon;
   language?: Language;
+  testID?: string;
 };
 
 /** One option of a single-choice filter. */
-export function Chip({ label, isSelected, onPress, icon, language }: Props) {
+export function Chip({ label, isSelected, onPress, icon, language, testID }: Props) {
   const styles = useStyles();
   const color = isSelected ? 'primary' : 'secondary';
   return (
-    <RadioCard isSelected={isSelected} onPress={onPress} style={styles.chip}>
+    <RadioCard isSelected={isSelected} onPress={onPress} testID={testID} style={styles.chip}>
       {icon && <Icon icon={icon} size={16} color={color} />}
       <AppText
         variant="small"

@@ -17,12 +17,14 @@ type Props = {
   language?: Language;
   /** An action under the message. */
   children?: ReactNode;
+  testID?: string;
 };
 
-export function Notice({ icon, message, title, accent = 'warning', language, children }: Props) {
+export function Notice(props: Props) {
+  const { icon, message, title, accent = 'warning', language, children, testID } = props;
   const theme = useTheme();
   return (
-    <View style={[styles.notice, { backgroundColor: theme[accent].tint }]}>
+    <View testID={testID} style={[styles.notice, { backgroundColor: theme[accent].tint }]}>
       <Icon icon={icon} color={accent} />
       <View style={styles.texts}>
         {title !== undefined && (

@@ -32,6 +32,7 @@ export function SectionListHeader({ mastery, filter, onFilterChange }: Props) {
               label={t(`learn.filters.${option}`)}
               isSelected={option === filter}
               onPress={() => onFilterChange(option)}
+              testID={`filter-${option}`}
             />
           ))}
         </View>

@@ -21,6 +21,7 @@ export function StartupFailureScreen({ failure, onRetry, onEraseDatabase }: Prop
           variant="plain"
           label={t('recovery.erase.action')}
           onPress={() => setIsConfirming(true)}
+          testID="erase-database"
         />
       )}
     </>

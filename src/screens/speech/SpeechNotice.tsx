@@ -22,6 +22,11 @@ export function SpeechNotice({ status }: Props) {
   const title = t(`speech.${status}.title`);
   useAnnouncement(title);
   return (
-    <Notice {...NOTICE_STYLES[status]} title={title} message={t(`speech.${status}.message`)} />
+    <Notice
+      {...NOTICE_STYLES[status]}
+      title={title}
+      message={t(`speech.${status}.message`)}
+      testID="speech-notice"
+    />
   );
 }
