@@ -46,6 +46,7 @@ export async function captureState(page: Page, request: Request): Promise<Screen
       for (let pageNumber = 1; pageNumber <= maxPageCount; pageNumber += 1) {
         if (pageNumber > 1 && !(await scrollContent(page, 1))) break;
         await page.waitForTimeout(RENDER_MS);
+        await page.waitForFunction(() => [...document.images].every((image) => image.complete));
         const fileName = `${stateId}.${language}.${size}.${colorScheme}.${pageNumber}.png`;
         await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
         screenshots.push({ stateId, fileName, textFaults: await findTextFaults(page) });

@@ -1,4 +1,4 @@
-import { DRILL_LENGTH } from '../../src/domain/drill';
+import { DRILL_LENGTH, RESPONSE_WINDOW_MS } from '../../src/domain/drill';
 import { getFullTestLength } from '../../src/domain/fullTest';
 import { QUICK_QUIZ_LENGTH } from '../../src/domain/quiz';
 import {
@@ -90,6 +90,7 @@ export const SESSION_SCENES: Scene[] = [
   {
     name: 'drill-result',
     steps: [
+      suspendTimers(RESPONSE_WINDOW_MS),
       tap('tab-practise', 'practise-drill', 'start-drill'),
       answerItems(DRILL_LENGTH, 1),
       waitFor('done'),

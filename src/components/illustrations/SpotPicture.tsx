@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View, type DimensionValue } from 'react-native';
 import Svg, { Circle, G } from 'react-native-svg';
 
 import { useTheme } from '../../theme/ThemeContext';
@@ -9,15 +9,15 @@ const SPOT_SCENES = { ...ROAD_TEST_SPOTS, ...STATE_SPOTS };
 
 export type SpotPictureName = keyof typeof SPOT_SCENES;
 
-type Props = { name: SpotPictureName; width?: number };
+type Props = { name: SpotPictureName; width?: DimensionValue };
 
 /** A 4:3 vignette with a transparent background. */
 export function SpotPicture({ name, width = 160 }: Props) {
   const theme = useTheme();
   const { accent, drawing } = SPOT_SCENES[name];
   return (
-    <View aria-hidden>
-      <Svg width={width} height={(width * 3) / 4} viewBox="0 0 160 120">
+    <View aria-hidden style={{ width, aspectRatio: 4 / 3 }}>
+      <Svg width="100%" height="100%" viewBox="0 0 160 120">
         {/* A translucent fill shows on cards and tinted panels, where the opaque tint would not. */}
         <G fill={theme[accent].fill} fillOpacity={0.14}>
           <Circle cx={80} cy={58} r={53} />

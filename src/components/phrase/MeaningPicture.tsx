@@ -1,4 +1,3 @@
-import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { View } from 'react-native';
 
 import type { Meaning } from '../../domain/content';
@@ -6,7 +5,7 @@ import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius } from '../../theme/tokens';
 import { ActionPicture } from '../illustrations/ActionPicture';
 import { SignalPicture } from '../illustrations/SignalPicture';
-import { Icon } from '../ui/Icon';
+import { SpotPicture } from '../illustrations/SpotPicture';
 
 type Props = {
   meaning: Meaning;
@@ -15,7 +14,7 @@ type Props = {
   borderRadius?: number;
 };
 
-/** The 4:3 picture of a meaning, or a speech symbol for a meaning that has none. */
+/** The 4:3 picture of a meaning, or the speaking examiner for a meaning that has none. */
 export function MeaningPicture({ meaning, width, borderRadius = radius.sm }: Props) {
   const styles = useStyles();
   const { illustrationId, kind } = meaning;
@@ -23,9 +22,7 @@ export function MeaningPicture({ meaning, width, borderRadius = radius.sm }: Pro
   return (
     <View style={[styles.frame, { width: width ?? '100%', borderRadius }]}>
       {illustrationId === null ? (
-        <View style={styles.symbol}>
-          <Icon icon={MessageSquareText} color="primary" size={(width ?? 160) / 3} />
-        </View>
+        <SpotPicture name="opening_statement" width="100%" />
       ) : (
         <Picture illustrationId={illustrationId} />
       )}
@@ -35,5 +32,4 @@ export function MeaningPicture({ meaning, width, borderRadius = radius.sm }: Pro
 
 const useStyles = createThemedStyles((theme) => ({
   frame: { aspectRatio: 4 / 3, overflow: 'hidden', backgroundColor: theme.primary.tint },
-  symbol: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getPlainText, type Wording } from '../../domain/content';
 import type { TestLanguage } from '../../domain/languages';
+import { useIsCompact } from '../../hooks/useScreenSize';
 import { spacing } from '../../theme/tokens';
 import { Card } from '../ui/Card';
 import { MeaningPicture } from './MeaningPicture';
@@ -18,10 +19,13 @@ type Props = Wording & {
 
 /** A bilingual row: the picture if there is one, the phrase over its meaning, and play. */
 export function PhraseRow({ meaning, phrase, language, children }: Props) {
+  const pictureWidth = useIsCompact() ? 52 : 72;
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        {meaning.illustrationId !== null && <MeaningPicture meaning={meaning} width={72} />}
+        {meaning.illustrationId !== null && (
+          <MeaningPicture meaning={meaning} width={pictureWidth} />
+        )}
         <View style={styles.texts}>
           <PhraseText phrase={phrase} language={language} weight="semibold" />
           <MeaningText meaningId={meaning.id} variant="small" color="secondary" />

@@ -3,11 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Attempt } from '../../domain/attempt';
 import { getPassThreshold, isPassingScore } from '../../domain/fullTest';
-import { useIsLargeText } from '../../hooks/useScreenSize';
+import { useIsCompact, useIsLargeText } from '../../hooks/useScreenSize';
 import { useTheme } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { ProgressRing } from '../ui/ProgressRing';
+
+// A longer word at title size does not fit beside the ring.
+const SHORT_HEADLINE_LENGTH = 11;
 
 /** Returns the key, under `session.result`, of the headline for `attempt`. */
 export function getVerdict({ isPassed, correctCount, totalCount }: Attempt) {
@@ -19,10 +22,14 @@ export function getVerdict({ isPassed, correctCount, totalCount }: Attempt) {
 export function ScoreCard({ attempt }: { attempt: Attempt }) {
   const { t } = useTranslation();
   const theme = useTheme();
+  const isCompact = useIsCompact();
   const isLargeText = useIsLargeText();
   const { correctCount, totalCount } = attempt;
   const verdict = getVerdict(attempt);
   const accent = verdict === 'notPassed' ? 'warning' : 'success';
+  const headline = t(`session.result.${verdict}`);
+  const hasLargeHeadline =
+    accent === 'success' && !isCompact && headline.length <= SHORT_HEADLINE_LENGTH;
   const details =
     attempt.mode === 'full'
       ? [
@@ -38,7 +45,7 @@ export function ScoreCard({ attempt }: { attempt: Attempt }) {
     >
       <ProgressRing
         ratio={correctCount / totalCount}
-        size={104}
+        size={isCompact ? 88 : 104}
         strokeWidth={9}
         color={theme[accent].fill}
         trackColor={theme.background}
@@ -52,12 +59,12 @@ export function ScoreCard({ attempt }: { attempt: Attempt }) {
       </ProgressRing>
       <View style={styles.texts}>
         <AppText
-          variant={verdict === 'passed' ? 'title' : 'heading'}
+          variant={hasLargeHeadline ? 'title' : 'heading'}
           weight="extrabold"
           color={accent}
           role="heading"
         >
-          {t(`session.result.${verdict}`)}
+          {headline}
         </AppText>
         {details.map((detail) => (
           <AppText key={detail} variant="small" color="secondary">

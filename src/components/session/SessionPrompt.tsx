@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Answer } from '../../domain/attempt';
 import { useServices } from '../../hooks/useRuntime';
+import { useIsCompact } from '../../hooks/useScreenSize';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -22,6 +23,7 @@ type Props = {
 export function SessionPrompt({ prompt, answer, isClipPlaying, isCentered }: Props) {
   const { t } = useTranslation();
   const { device } = useServices();
+  const isCompact = useIsCompact();
   const element = useRef<View>(null);
   // A verdict keeps the height of a prompt that wrapped, so that the choices do not move.
   const [promptHeight, setPromptHeight] = useState(0);
@@ -44,8 +46,13 @@ export function SessionPrompt({ prompt, answer, isClipPlaying, isCentered }: Pro
       onLayout={({ nativeEvent }) => !verdict && setPromptHeight(nativeEvent.layout.height)}
       style={[styles.row, isCentered && styles.centered, verdict && { minHeight: promptHeight }]}
     >
-      {verdict && <Icon icon={verdict.icon} color={verdict.color} size={24} />}
-      <AppText variant="heading" color={verdict?.color} style={styles.text}>
+      {verdict && <Icon icon={verdict.icon} color={verdict.color} size={isCompact ? 20 : 24} />}
+      <AppText
+        variant={isCompact ? 'body' : 'heading'}
+        weight="bold"
+        color={verdict?.color}
+        style={styles.text}
+      >
         {text}
       </AppText>
     </View>

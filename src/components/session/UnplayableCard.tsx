@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { TestLanguage } from '../../domain/languages';
 import type { Question } from '../../domain/questions';
 import { spacing } from '../../theme/tokens';
+import { SpotPicture } from '../illustrations/SpotPicture';
 import { PhraseText } from '../phrase/PhraseText';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -15,6 +16,7 @@ export function UnplayableCard({ question, language }: Props) {
   const { t } = useTranslation();
   return (
     <Card style={styles.card}>
+      <SpotPicture name="sound_off" />
       <AppText variant="small" color="secondary" align="center">
         {t('session.notScored')}
       </AppText>
@@ -24,5 +26,5 @@ export function UnplayableCard({ question, language }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: spacing.sm, justifyContent: 'center' },
+  card: { flexGrow: 1, gap: spacing.sm, alignItems: 'center', justifyContent: 'center' },
 });

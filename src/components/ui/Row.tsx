@@ -19,6 +19,8 @@ export type RowProps = {
   subtitleLanguage?: Language;
   icon?: LucideIcon;
   accent?: Accent;
+  /** A picture in the position of the icon. */
+  leading?: ReactNode;
   trailing?: ReactNode;
 };
 
@@ -27,6 +29,7 @@ export function Row(props: RowProps) {
   const { title, subtitle, language, subtitleLanguage = language, icon, accent, trailing } = props;
   return (
     <View style={styles.row}>
+      {props.leading}
       {icon && <IconTile icon={icon} accent={accent} />}
       <View style={styles.texts}>
         <AppText weight="semibold" language={language}>

@@ -3,6 +3,7 @@ import { useContext, type ReactNode } from 'react';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useScrollDivider } from '../../hooks/useScrollDivider';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { spacing } from '../../theme/tokens';
 
@@ -21,6 +22,7 @@ type Props = {
 export function Screen({ header, footer, hasOwnScroll, scrollKey, contentStyle, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { scrollViewProps, footerStyle } = useScrollDivider(Boolean(footer));
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const safeArea = { paddingTop: insets.top, paddingBottom: isAboveTabBar ? 0 : insets.bottom };
 
@@ -31,6 +33,7 @@ export function Screen({ header, footer, hasOwnScroll, scrollKey, contentStyle, 
         <View style={[styles.body, contentStyle]}>{children}</View>
       ) : (
         <ScrollView
+          {...scrollViewProps}
           key={scrollKey}
           style={styles.body}
           contentContainerStyle={[styles.content, contentStyle]}
@@ -39,7 +42,7 @@ export function Screen({ header, footer, hasOwnScroll, scrollKey, contentStyle, 
           {children}
         </ScrollView>
       )}
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? <View style={[styles.footer, footerStyle]}>{footer}</View> : null}
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useScrollDivider } from '../../hooks/useScrollDivider';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
@@ -18,6 +19,7 @@ export function Sheet({ title, onClose, footer, children }: Props) {
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { scrollViewProps, footerStyle } = useScrollDivider(Boolean(footer));
   return (
     <Modal
       transparent
@@ -38,10 +40,14 @@ export function Sheet({ title, onClose, footer, children }: Props) {
             </AppText>
             <IconButton icon={X} label={t('common.close')} onPress={onClose} testID="close-sheet" />
           </View>
-          <ScrollView style={styles.body} contentContainerStyle={styles.content}>
+          <ScrollView
+            {...scrollViewProps}
+            style={styles.body}
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? <View style={[styles.footer, footerStyle]}>{footer}</View> : null}
         </RiseIn>
       </DirectionView>
     </Modal>
@@ -63,7 +69,7 @@ const useStyles = createThemedStyles((theme) => ({
     paddingStart: spacing.lg,
     paddingEnd: spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   body: { flexGrow: 0 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },

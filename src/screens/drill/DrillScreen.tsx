@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import Pause from 'lucide-react-native/icons/pause';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { EnglishAudioBanner } from '../../components/phrase/EnglishAudioBanner';
 import { MeaningText } from '../../components/phrase/MeaningText';
@@ -16,15 +16,26 @@ import { Button } from '../../components/ui/Button';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { Sheet } from '../../components/ui/Sheet';
-import { spacing } from '../../theme/tokens';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useIsCompact } from '../../hooks/useScreenSize';
+import { createThemedStyles } from '../../theme/ThemeContext';
+import { radius, spacing } from '../../theme/tokens';
 import { DrillTimer } from './DrillTimer';
 import { useDrill } from './useDrill';
 
 export function DrillScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const styles = useStyles();
+  const isCompact = useIsCompact();
+  const goBack = useGoBack();
   const { session, isPaused, isWindowOpen, pauseDrill, resumeDrill } = useDrill();
   const { question, itemIndex, questions, status, answer, attempt } = session;
+  const [isExitPromptOpen, setIsExitPromptOpen] = useState(false);
+
+  function handleExitPromptChange(isOpen: boolean) {
+    setIsExitPromptOpen(isOpen);
+    if (isOpen) pauseDrill();
+  }
 
   if (!question) return <SessionResult session={session} />;
   const isRevealed = status === 'answered' || status === 'unplayable';
@@ -43,22 +54,27 @@ export function DrillScreen() {
   );
   const pauseButtons = (
     <>
-      <Button variant="secondary" label={t('drill.quit')} onPress={() => navigation.goBack()} />
+      <Button variant="secondary" label={t('drill.quit')} onPress={goBack} />
       <Button label={t('drill.resume')} onPress={resumeDrill} testID="resume" />
     </>
   );
 
   return (
-    <Screen header={header} contentStyle={styles.content}>
+    <Screen header={header}>
       <EnglishAudioBanner heardLanguage={attempt.language} isStatic />
-      {session.hasSaveError && <SaveErrorNotice onRetry={session.saveAttempt} />}
+      {session.hasSaveError && (
+        <SaveErrorNotice
+          onRetry={session.saveAttempt}
+          onExitPromptChange={handleExitPromptChange}
+        />
+      )}
       <View style={styles.stage}>
         {isRevealed ? (
           <>
             <PhraseText
               phrase={question.phrase}
               language={attempt.language}
-              variant="heading"
+              variant={isCompact ? 'heading' : 'title'}
               align="center"
             />
             <MeaningText meaningId={question.meaning.id} color="primary" align="center" />
@@ -81,7 +97,8 @@ export function DrillScreen() {
         hasCaptions={false}
         onSelect={(meaningId) => session.submitAnswer(itemIndex, meaningId)}
       />
-      {isPaused && (
+      {/* iOS presents one modal at a time. */}
+      {isPaused && !isExitPromptOpen && (
         <Sheet title={t('drill.pausedTitle')} onClose={resumeDrill} footer={pauseButtons}>
           <AppText color="secondary">{t('drill.pausedMessage')}</AppText>
         </Sheet>
@@ -90,13 +107,15 @@ export function DrillScreen() {
   );
 }
 
-const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingBottom: spacing.xl },
+const useStyles = createThemedStyles((theme) => ({
   stage: {
     flexGrow: 1,
-    minHeight: 140,
+    minHeight: 152,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radius.lg,
+    backgroundColor: theme.primary.tint,
   },
-});
+}));

@@ -18,11 +18,11 @@ export function DrillTimer({ isClipPlaying, isWindowOpen }: Props) {
       <CountdownCircleTimer
         isPlaying={isWindowOpen}
         duration={RESPONSE_WINDOW_MS / 1000}
-        size={isCompact ? 140 : 168}
+        size={isCompact ? 124 : 168}
         strokeWidth={11}
         rotation="counterclockwise"
         colors={theme.primary.fill as ColorFormat}
-        trailColor={theme.track as ColorFormat}
+        trailColor={theme.background as ColorFormat}
       >
         {({ remainingTime }) =>
           isClipPlaying ? (

@@ -21,6 +21,7 @@ import { getWording, SAMPLE_PHRASE_ID } from '../../data/content';
 import { getPlainText } from '../../domain/content';
 import { getFullTestLength, getPassThreshold } from '../../domain/fullTest';
 import { useHeardLanguage, useProfile } from '../../hooks/useProfile';
+import { useIsCompact } from '../../hooks/useScreenSize';
 import { radius, spacing } from '../../theme/tokens';
 import { RouteStepper } from './RouteStepper';
 
@@ -30,6 +31,7 @@ export function BriefingScreen() {
   const { testLevel, testLanguage } = useProfile();
   const heardLanguage = useHeardLanguage();
   const [isPicturesOnly, setIsPicturesOnly] = useState(false);
+  const isCompact = useIsCompact();
   const itemCount = getFullTestLength(testLevel);
 
   const sampleButton = (
@@ -71,10 +73,9 @@ export function BriefingScreen() {
           subtitle={t('fullTest.briefing.languageHint')}
         />
         <Row
-          icon={Volume2}
+          {...(isCompact ? { leading: sampleButton } : { icon: Volume2, trailing: sampleButton })}
           title={t('fullTest.briefing.onePlayRule')}
           subtitle={t('fullTest.briefing.onePlayHint')}
-          trailing={sampleButton}
         />
         <Row
           icon={MessageCircleQuestionMark}

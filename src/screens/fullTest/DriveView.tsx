@@ -50,7 +50,8 @@ export function DriveView({ drive, question }: Props) {
   const { status, itemIndex, questions, attempt } = drive.session;
   const sectionId = question.meaning.collectionId as SectionId;
   const isPaused = status === 'interrupted' || status === 'unplayable';
-  const hasScenery = status === 'presenting' || (status === 'heard' && !isCompact);
+  const hasScenery =
+    status === 'presenting' || (status === 'heard' && (!isCompact || attempt.isPicturesOnly));
 
   const header = (
     <SessionHeader

@@ -9,6 +9,7 @@ import { getWording, REPEAT_REQUEST_PHRASE_ID } from '../../data/content';
 import { getPlainText, quoteText } from '../../domain/content';
 import { REPEAT_REQUEST_LIMIT } from '../../domain/fullTest';
 import { useProfile } from '../../hooks/useProfile';
+import { useIsCompact } from '../../hooks/useScreenSize';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { minimumHeight, radius, spacing } from '../../theme/tokens';
 
@@ -19,6 +20,7 @@ export function RepeatButton({ remainingCount, isDisabled, onPress }: Props) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { testLanguage } = useProfile();
+  const isCompact = useIsCompact();
   const sentence = getPlainText(getWording(REPEAT_REQUEST_PHRASE_ID).phrase, testLanguage);
   return (
     <Touchable
@@ -38,11 +40,13 @@ export function RepeatButton({ remainingCount, isDisabled, onPress }: Props) {
             : t('fullTest.noRepeatsLeft')}
         </AppText>
       </View>
-      <View style={styles.dots}>
-        {Array.from({ length: REPEAT_REQUEST_LIMIT }, (_, index) => (
-          <View key={index} style={[styles.dot, index < remainingCount && styles.remainingDot]} />
-        ))}
-      </View>
+      {!isCompact && (
+        <View style={styles.dots}>
+          {Array.from({ length: REPEAT_REQUEST_LIMIT }, (_, index) => (
+            <View key={index} style={[styles.dot, index < remainingCount && styles.remainingDot]} />
+          ))}
+        </View>
+      )}
     </Touchable>
   );
 }

@@ -1,15 +1,15 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/ui/AppText';
 import { Icon } from '../../components/ui/Icon';
 import { spacing } from '../../theme/tokens';
 
-export function MasteredBadge({ style }: { style?: StyleProp<ViewStyle> }) {
+export function MasteredBadge() {
   const { t } = useTranslation();
   return (
-    <View style={[styles.badge, style]}>
+    <View style={styles.badge}>
       <Icon icon={CircleCheck} color="success" size={14} />
       <AppText variant="caption" weight="semibold" color="success" style={styles.label}>
         {t('learn.mastered')}

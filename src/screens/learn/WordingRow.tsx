@@ -38,13 +38,13 @@ export const WordingRow = memo(function WordingRow(props: Props) {
           style={styles.text}
         >
           <PhraseText phrase={phrase} language={testLanguage} weight="semibold" />
+          {isMastered && <MasteredBadge />}
         </Touchable>
         <PlayButton phraseId={phrase.id} text={getPlainText(phrase, testLanguage)} {...options} />
       </View>
       <View style={styles.controls}>
         <View style={styles.options}>
           <PlaybackToggles {...options} onChange={setOverrides} />
-          {isMastered && <MasteredBadge style={styles.badge} />}
         </View>
         <StarButton phraseId={phrase.id} size={20} />
       </View>
@@ -73,7 +73,7 @@ const useStyles = createThemedStyles((theme) => ({
     paddingTop: spacing.sm,
     paddingHorizontal: spacing.md,
   },
-  text: { flex: 1, justifyContent: 'center' },
+  text: { flex: 1, justifyContent: 'center', gap: 2 },
   controls: {
     flexDirection: 'row',
     alignItems: 'flex-start',
@@ -81,5 +81,4 @@ const useStyles = createThemedStyles((theme) => ({
     paddingEnd: spacing.md,
   },
   options: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
-  badge: { paddingStart: spacing.sm, paddingVertical: spacing.sm },
 }));

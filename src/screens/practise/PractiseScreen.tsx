@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import CarFront from 'lucide-react-native/icons/car-front';
 import Headphones from 'lucide-react-native/icons/headphones';
-import Timer from 'lucide-react-native/icons/timer';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { SpotPicture } from '../../components/illustrations/SpotPicture';
 import { EnglishAudioBanner } from '../../components/phrase/EnglishAudioBanner';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
@@ -17,6 +16,7 @@ import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { getSectionIds, type SectionId } from '../../domain/content';
 import { QUICK_QUIZ_LENGTH, QUIZ_LENGTHS } from '../../domain/quiz';
 import { useHeardLanguage, useProfile } from '../../hooks/useProfile';
+import { useIsCompact } from '../../hooks/useScreenSize';
 import { spacing } from '../../theme/tokens';
 import { SectionPicker } from './SectionPicker';
 
@@ -26,6 +26,7 @@ export function PractiseScreen() {
   const sectionIds = getSectionIds(useProfile().testLevel);
   const [selectedSectionId, setSelectedSectionId] = useState<SectionId>();
   const [itemCount, setItemCount] = useState<number>(QUICK_QUIZ_LENGTH);
+  const pictureWidth = useIsCompact() ? 64 : 104;
   // A change from G to G2 hides a selected Highway.
   const sectionId = sectionIds.find((id) => id === selectedSectionId);
 
@@ -67,16 +68,14 @@ export function PractiseScreen() {
         />
       </Card>
       <LinkCard
-        icon={Timer}
-        accent="warning"
+        leading={<SpotPicture name="drive" width={pictureWidth} />}
         title={t('common.modes.drill')}
         subtitle={t('practise.drillHint')}
         onPress={() => navigation.navigate('DrillIntro')}
         testID="practise-drill"
       />
       <LinkCard
-        icon={CarFront}
-        accent="test"
+        leading={<SpotPicture name="no_attempts" width={pictureWidth} />}
         title={t('common.modes.full')}
         subtitle={t('practise.fullTestHint')}
         onPress={() => navigation.navigate('Briefing')}
