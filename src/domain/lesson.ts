@@ -17,8 +17,15 @@ export type Lesson = {
   quizPhraseIds: string[];
 };
 
-/** Plans the next lesson from `instructions`, which are in route order. */
-export function planLesson(instructions: readonly Meaning[], progressMap: ProgressMap): Lesson {
+/**
+ * Plans the next lesson from `instructions`, which are in route order. No quiz asks
+ * `unplayablePhraseIds`, so a lesson that included them would never be completed.
+ */
+export function planLesson(
+  instructions: readonly Meaning[],
+  progressMap: ProgressMap,
+  unplayablePhraseIds: readonly string[] = [],
+): Lesson {
   const getProgress = (phrase: Phrase) => progressMap.get(phrase.id) ?? INITIAL_PROGRESS;
   const isMet = (phrase: Phrase) =>
     getProgress(phrase).seenCount > 0 || getProgress(phrase).isKnown;
@@ -28,7 +35,9 @@ export function planLesson(instructions: readonly Meaning[], progressMap: Progre
         (getProgress(first.phrase).lastSeenAt ?? 0) - (getProgress(second.phrase).lastSeenAt ?? 0),
     );
 
-  const wordings = getWordings(sortEssentialsFirst(instructions));
+  const wordings = getWordings(sortEssentialsFirst(instructions)).filter(
+    ({ phrase }) => !unplayablePhraseIds.includes(phrase.id),
+  );
   const unmet = wordings.filter(({ meaning }) => !meaning.phrases.some(isMet));
   const candidates =
     unmet.length > 0

@@ -34,7 +34,7 @@ export type SessionEvent =
 export type SessionAction = SessionEvent & { itemIndex: number; timestamp: number };
 
 const ALLOWED_STATUSES: Record<SessionEvent['type'], ItemStatus[]> = {
-  endClip: ['presenting', 'heard'],
+  endClip: ['presenting', 'heard', 'interrupted'],
   answer: ['presenting', 'heard', 'interrupted'],
   replace: ['interrupted', 'unplayable'],
   restartClip: ['interrupted'],

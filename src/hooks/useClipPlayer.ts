@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { startTransition, useCallback, useRef, useState } from 'react';
 
 import type { Clip } from '../domain/clip';
 import type { PlaybackOutcome } from '../services/audioPlayer';
@@ -12,6 +12,9 @@ export type ClipPlayer = {
   stopClip(): void;
 };
 
+// All screens share one audio player, and a screen may stop only the playback that it started.
+let latestPlayback: Promise<PlaybackOutcome> | null = null;
+
 /** Plays one clip at a time, shows the toast when it fails, and stops it when the screen is left. */
 export function useClipPlayer(): ClipPlayer {
   const { services, toastStore, packStore } = useRuntime();
@@ -23,7 +26,9 @@ export function useClipPlayer(): ClipPlayer {
     async (clip: Clip) => {
       const playback = audioPlayer.play(clip);
       activePlayback.current = playback;
-      setActiveClip(clip);
+      latestPlayback = playback;
+      // A transition lets the player start before the button shows that it is playing.
+      startTransition(() => setActiveClip(clip));
 
       const outcome = await playback;
       if (activePlayback.current === playback) {
@@ -40,7 +45,7 @@ export function useClipPlayer(): ClipPlayer {
   );
 
   const stopClip = useCallback(() => {
-    if (activePlayback.current) audioPlayer.stop();
+    if (activePlayback.current && activePlayback.current === latestPlayback) audioPlayer.stop();
   }, [audioPlayer]);
 
   useFocusEffect(useCallback(() => stopClip, [stopClip]));

@@ -24,3 +24,13 @@ export function useHeardLanguage(): TestLanguage {
   const isFrenchPlayable = useStore(packStore, (state) => state.isPlayable);
   return isFrenchPlayable ? testLanguage : 'en';
 }
+
+const NO_PHRASE_IDS: readonly string[] = [];
+
+/** The phrases that have no clips in the heard language, because the French pack is outdated. */
+export function useUnplayablePhraseIds(): readonly string[] {
+  const isFrench = useHeardLanguage() === 'fr';
+  return useStore(useRuntime().packStore, (state) =>
+    isFrench ? state.missingPhraseIds : NO_PHRASE_IDS,
+  );
+}

@@ -6,7 +6,7 @@ import type { SessionMode } from '../domain/attempt';
 import type { Question, QuestionSource } from '../domain/questions';
 import { getCurrentAnswer } from '../domain/session';
 import { createSessionStore } from '../store/sessionStore';
-import { useHeardLanguage, useProfile } from './useProfile';
+import { useHeardLanguage, useProfile, useUnplayablePhraseIds } from './useProfile';
 import { useRuntime } from './useRuntime';
 
 type Options = {
@@ -23,12 +23,13 @@ export function useSession({ mode, generateQuestions, isPicturesOnly = false }: 
   const { device } = runtime.services;
   const level = useProfile().testLevel;
   const language = useHeardLanguage();
+  const unplayablePhraseIds = useUnplayablePhraseIds();
 
   const [{ store, source }] = useState(() => {
     const source: QuestionSource = {
       meanings: getMeanings(level),
       progressMap: runtime.progressStore.getState().progressMaps[language],
-      unplayablePhraseIds: language === 'fr' ? runtime.packStore.getState().missingPhraseIds : [],
+      unplayablePhraseIds,
       random: Math.random,
     };
     const setup = { mode, level, language, isPicturesOnly };

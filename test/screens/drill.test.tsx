@@ -5,6 +5,7 @@ import { FEEDBACK_DURATIONS_MS } from '../../src/screens/drill/useDrill';
 import {
   advanceTime,
   endClip,
+  failWrites,
   pressTestId,
   pressText,
   readRows,
@@ -99,4 +100,34 @@ test('quitting keeps the answers given', async () => {
   await pressText('Quit the drill');
   expect(screen.getByTestId('start-quiz')).toBeOnTheScreen();
   expect(readItems(services)).toHaveLength(1);
+});
+
+describe('with an unsaved answer', () => {
+  async function renderUnsavedDrill() {
+    const services = await renderDrill();
+    failWrites(services);
+    await answerQuestion(services);
+    await advanceTime(FEEDBACK_DURATIONS_MS.correct);
+    await endClip(services);
+    services.onDatabaseWrite.mockReset();
+    return services;
+  }
+
+  test('the window does not run behind the exit confirmation', async () => {
+    const services = await renderUnsavedDrill();
+    await pressTestId('exit');
+    await advanceClock(services, RESPONSE_WINDOW_MS);
+    expect(readItems(services)).toEqual([]);
+  });
+
+  // iOS presents one modal at a time.
+  test('the exit confirmation replaces the pause sheet', async () => {
+    await renderUnsavedDrill();
+    await pressTestId('pause');
+    await pressText('Quit the drill');
+    expect(screen.getAllByTestId('close-sheet', { includeHiddenElements: true })).toHaveLength(1);
+
+    await pressTestId('cancel');
+    expect(screen.getByTestId('resume')).toBeOnTheScreen();
+  });
 });

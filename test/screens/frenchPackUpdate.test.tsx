@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { CONTENT_VERSION, getAllPhraseIds } from '../../src/data/content';
+import { CONTENT_VERSION, getAllPhraseIds, getInstructions } from '../../src/data/content';
+import { planLesson } from '../../src/domain/lesson';
 import { installPack } from '../../src/services/frenchPack/installPack';
 import { pressTestId, renderApp } from '../support/renderApp';
 
 // No pack can be older than content version 1.
 jest.mock('../../content/bundle.json', () => ({ contentVersion: 2 }));
 
-async function installOlderPack({ packServices }) {
-  const phraseIds = getAllPhraseIds();
+async function installOlderPack({ packServices }, phraseIds = getAllPhraseIds()) {
   packServices.publishPack(phraseIds, CONTENT_VERSION - 1);
   await installPack(packServices, {
     contentVersion: CONTENT_VERSION - 1,
@@ -18,7 +18,7 @@ async function installOlderPack({ packServices }) {
     onProgress: () => {},
     onCheckpoint: () => {},
   });
-  packServices.publishPack(phraseIds, CONTENT_VERSION);
+  packServices.publishPack(getAllPhraseIds(), CONTENT_VERSION);
 }
 
 async function openSettings() {
@@ -46,4 +46,18 @@ test('French keeps playing after a failed update', async () => {
   await pressTestId('tab-home');
   await pressTestId('quick-quiz');
   expect(audioPlayer.activeClip.language).toBe('fr');
+});
+
+test('a lesson skips the phrases that an older pack lacks', async () => {
+  const missingIds = planLesson(getInstructions('G2'), new Map()).quizPhraseIds;
+  const installedIds = getAllPhraseIds().filter((id) => !missingIds.includes(id));
+  const { audioPlayer } = await renderApp({
+    profile: { testLanguage: 'fr' },
+    prepareServices: (services) => installOlderPack(services, installedIds),
+  });
+  await pressTestId('continue-learning');
+  while (screen.queryByTestId('next-card')) await pressTestId('next-card');
+
+  expect(screen.getByText('1 / 6')).toBeOnTheScreen();
+  expect(audioPlayer.playedClips.filter((clip) => missingIds.includes(clip.phraseId))).toEqual([]);
 });

@@ -194,3 +194,12 @@ describe('a failed write', () => {
     expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
   });
 });
+
+test('a replay that fails shows the text and leaves the item unscored', async () => {
+  const services = await renderApp();
+  await pressTestId('quick-quiz');
+  await pressTestId('replay');
+  await endClip(services, 'failed');
+  expect(screen.getByText(getPlainText(getHeardWording(services).phrase, 'en'))).toBeOnTheScreen();
+  expect(screen.getByTestId('next')).toBeEnabled();
+});

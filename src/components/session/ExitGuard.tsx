@@ -4,14 +4,22 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 
-type Props = { messages: 'fullTest.quit' | 'session.unsaved' };
+type Props = {
+  messages: 'fullTest.quit' | 'session.unsaved';
+  onOpenChange?: (isOpen: boolean) => void;
+};
 
 /** While mounted, asks before every exit: the close button, Android back and the iOS swipe. */
-export function ExitGuard({ messages }: Props) {
+export function ExitGuard({ messages, onOpenChange }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(true, ({ data }) => setPendingAction(data.action));
+  usePreventRemove(true, ({ data }) => changePendingAction(data.action));
+
+  function changePendingAction(action: NavigationAction | null) {
+    setPendingAction(action);
+    onOpenChange?.(action !== null);
+  }
 
   if (!pendingAction) return null;
   return (
@@ -21,10 +29,10 @@ export function ExitGuard({ messages }: Props) {
       confirmLabel={t(`${messages}.confirm`)}
       cancelLabel={t(`${messages}.cancel`)}
       onConfirm={() => {
-        setPendingAction(null);
+        changePendingAction(null);
         navigation.dispatch(pendingAction);
       }}
-      onCancel={() => setPendingAction(null)}
+      onCancel={() => changePendingAction(null)}
     />
   );
 }

@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useGoBack } from '../../hooks/useGoBack';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Header } from '../ui/Header';
@@ -9,11 +9,11 @@ import { Screen } from '../ui/Screen';
 /** Ends a session whose clips cannot play. */
 export function NoAudioView() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   return (
     <Screen
       header={<Header exit="close" />}
-      footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}
+      footer={<Button label={t('common.done')} onPress={goBack} />}
     >
       <EmptyState
         picture="sound_off"

@@ -6,7 +6,9 @@ import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { ExitGuard } from './ExitGuard';
 
-export function SaveErrorNotice({ onRetry }: { onRetry: () => void }) {
+type Props = { onRetry: () => void; onExitPromptChange?: (isOpen: boolean) => void };
+
+export function SaveErrorNotice({ onRetry, onExitPromptChange }: Props) {
   const { t } = useTranslation();
   useAnnouncement(t('session.saveFailed'));
   return (
@@ -14,7 +16,7 @@ export function SaveErrorNotice({ onRetry }: { onRetry: () => void }) {
       <Notice icon={TriangleAlert} accent="error" message={t('session.saveFailed')}>
         <Button variant="outline" isPill label={t('common.tryAgain')} onPress={onRetry} />
       </Notice>
-      <ExitGuard messages="session.unsaved" />
+      <ExitGuard messages="session.unsaved" onOpenChange={onExitPromptChange} />
     </>
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getWording } from '../../data/content';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useGoBack } from '../../hooks/useGoBack';
 import type { Session } from '../../hooks/useSession';
 import { spacing } from '../../theme/tokens';
 import { Confetti } from '../illustrations/Confetti';
@@ -29,6 +30,7 @@ export function SessionResult({ session }: { session: Session }) {
 function ScoredResult({ session }: { session: Session }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const goBack = useGoBack();
   const { attempt, answers } = session;
   const { mode, correctCount, totalCount } = attempt;
   const verdict = getVerdict(attempt);
@@ -56,7 +58,7 @@ function ScoredResult({ session }: { session: Session }) {
       <Button
         variant={hasMisses ? 'secondary' : 'primary'}
         label={t('common.done')}
-        onPress={() => navigation.goBack()}
+        onPress={goBack}
         testID="done"
         style={styles.fill}
       />

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useGoBack } from '../../hooks/useGoBack';
 import { spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -21,14 +21,14 @@ type Props = {
 
 export function Header({ title, exit = 'back', onExit, children }: Props) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   return (
     <View style={[styles.header, exit !== 'none' && styles.withExit]}>
       {exit !== 'none' && (
         <IconButton
           icon={exit === 'back' ? ChevronLeft : X}
           label={t(`common.${exit}`)}
-          onPress={onExit ?? (() => navigation.goBack())}
+          onPress={onExit ?? goBack}
           isDirectional
           testID="exit"
         />

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -11,18 +10,19 @@ import { Button } from '../../components/ui/Button';
 import { Header } from '../../components/ui/Header';
 import { Screen } from '../../components/ui/Screen';
 import { getWording, SAMPLE_PHRASE_ID } from '../../data/content';
+import { useGoBack } from '../../hooks/useGoBack';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useIsCompact } from '../../hooks/useScreenSize';
 import { spacing } from '../../theme/tokens';
 
 export function FrenchPackScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const isCompact = useIsCompact();
   const isPlayable = useStore(useRuntime().packStore, (state) => state.isPlayable);
 
   const footer = isPlayable && (
-    <Button label={t('common.continue')} onPress={() => navigation.goBack()} testID="pack-done" />
+    <Button label={t('common.continue')} onPress={goBack} testID="pack-done" />
   );
 
   return (

@@ -7,10 +7,10 @@ import { MeaningPicture } from '../../components/phrase/MeaningPicture';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
-import { getInstructions, getMeanings } from '../../data/content';
+import { getMeanings } from '../../data/content';
 import type { SectionId } from '../../domain/content';
-import { planLesson } from '../../domain/lesson';
 import { summarizeMastery } from '../../domain/mastery';
+import { useLessonPlan } from '../../hooks/useLessonPlan';
 import { useProfile } from '../../hooks/useProfile';
 import { useProgressMap } from '../../hooks/useProgress';
 import { spacing } from '../../theme/tokens';
@@ -22,9 +22,7 @@ export function NextLessonCard() {
   const navigation = useNavigation();
   const { testLevel } = useProfile();
   const progressMap = useProgressMap();
-  const meanings = planLesson(getInstructions(testLevel), progressMap).cards.map(
-    (card) => card.meaning,
-  );
+  const meanings = useLessonPlan().cards.map((card) => card.meaning);
   const [firstMeaning] = meanings;
 
   if (!firstMeaning) {

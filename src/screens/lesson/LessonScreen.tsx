@@ -6,10 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { SessionHeader } from '../../components/session/SessionHeader';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
-import { getInstructions } from '../../data/content';
-import { planLesson } from '../../domain/lesson';
-import { useProfile } from '../../hooks/useProfile';
-import { useProgressMap } from '../../hooks/useProgress';
+import { useLessonPlan } from '../../hooks/useLessonPlan';
 import { useServices } from '../../hooks/useRuntime';
 import { spacing } from '../../theme/tokens';
 import { AllMasteredView } from './AllMasteredView';
@@ -19,11 +16,8 @@ export function LessonScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { device } = useServices();
-  const { testLevel } = useProfile();
-  const progressMap = useProgressMap();
-  const [{ cards, quizPhraseIds }] = useState(() =>
-    planLesson(getInstructions(testLevel), progressMap),
-  );
+  // The cards stay fixed if the French pack arrives during the lesson.
+  const [{ cards, quizPhraseIds }] = useState(useLessonPlan());
   const [cardIndex, setCardIndex] = useState(0);
   const card = cards[cardIndex];
   const hasCards = cards.length > 0;

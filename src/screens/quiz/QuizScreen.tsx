@@ -2,6 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { SessionResult } from '../../components/session/SessionResult';
+import type { Speed } from '../../domain/clip';
 import { generateQuiz, type QuizRequest } from '../../domain/quiz';
 import { useInstructionPlayback } from '../../hooks/useInstructionPlayback';
 import { useProfile } from '../../hooks/useProfile';
@@ -22,7 +23,13 @@ export function QuizScreen({ route }: StaticScreenProps<QuizRequest>) {
     defaultSpeed,
   );
 
-  if (!session.question || !clip) return <SessionResult session={session} />;
+  async function replayClip(speed: Speed = defaultSpeed) {
+    if (clip && (await playClip({ ...clip, speed })) === 'failed') {
+      session.dispatchEvent(session.itemIndex, { type: 'endClip', status: 'unplayable' });
+    }
+  }
+
+  if (!session.question) return <SessionResult session={session} />;
   return (
     <QuizLayout
       session={session}
@@ -30,10 +37,7 @@ export function QuizScreen({ route }: StaticScreenProps<QuizRequest>) {
       prompt={t('session.listeningPrompt')}
       isClipPlaying={session.status === 'presenting'}
     >
-      <SpeakerCard
-        isPlaying={activeClip !== null}
-        onPlay={(speed = defaultSpeed) => void playClip({ ...clip, speed })}
-      />
+      <SpeakerCard isPlaying={activeClip !== null} onPlay={(speed) => void replayClip(speed)} />
     </QuizLayout>
   );
 }
