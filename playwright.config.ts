@@ -1,19 +1,31 @@
 import { defineConfig } from '@playwright/test';
 
+import type { Options } from './e2e/support/fixtures';
 import { getLaunchOptions } from './scripts/automation/chromium';
 import { PHONE_VIEWPORTS } from './scripts/automation/previewPage';
 
-export default defineConfig({
+export default defineConfig<Options>({
   testDir: 'e2e',
-  timeout: 180_000,
+  timeout: 300_000,
+  expect: { timeout: 30_000 },
   fullyParallel: true,
+  forbidOnly: true,
   workers: 2,
   reporter: 'list',
   use: {
     launchOptions: getLaunchOptions(),
-    viewport: PHONE_VIEWPORTS.regular,
     locale: 'en-CA',
     timezoneId: 'America/Toronto',
-    actionTimeout: 20_000,
+    reducedMotion: 'reduce',
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
   },
+  projects: [
+    { name: 'regular', use: { viewport: PHONE_VIEWPORTS.regular } },
+    {
+      name: 'large-text',
+      grep: /@large-text/,
+      use: { viewport: PHONE_VIEWPORTS.small, fontScale: 2 },
+    },
+  ],
 });

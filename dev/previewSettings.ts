@@ -14,6 +14,7 @@ export const SPEECH_BEHAVIORS = [
 const DEFAULT_SETTINGS = {
   dayOffset: 0,
   isForeground: true,
+  fontScale: 1,
   playbackRate: 1,
   contentMultiplier: 1,
   audioFault: 'none' as (typeof AUDIO_FAULTS)[number],

@@ -12,6 +12,8 @@ import { getManifestUrl } from '../standIns/createPreviewServices';
 
 type Props = { getPhoneWindow: () => Window | null };
 
+const FONT_SCALES = [1, 1.3, 1.5, 2];
+
 function renderOptions(values: readonly string[]) {
   return values.map((value) => <option key={value}>{value}</option>);
 }
@@ -35,6 +37,11 @@ export function PreviewControls({ getPhoneWindow }: Props) {
   function updateSetting(key: keyof PreviewSettings, value: string | number | boolean) {
     previewSettings.setState({ [key]: value });
     getPhoneWindow()?.preview?.updateSettings({ [key]: value });
+  }
+
+  function updateFontScale(fontScale: number) {
+    updateSetting('fontScale', fontScale);
+    getPhoneWindow()?.location.reload();
   }
 
   async function loadDemoProgress() {
@@ -66,6 +73,17 @@ export function PreviewControls({ getPhoneWindow }: Props) {
 
   return (
     <>
+      <label>
+        Text size
+        <select
+          value={settings.fontScale}
+          onChange={(event) => updateFontScale(Number(event.target.value))}
+        >
+          {FONT_SCALES.map((scale) => (
+            <option key={scale} value={scale}>{`${scale * 100}%`}</option>
+          ))}
+        </select>
+      </label>
       <label>
         Days from today
         <input
