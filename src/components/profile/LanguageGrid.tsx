@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { INTERFACE_LANGUAGES, LANGUAGE_DETAILS, type Language } from '../../domain/languages';
 import { useServices } from '../../hooks/useRuntime';
@@ -22,6 +23,7 @@ export function LanguageGrid<Option extends Language>(props: Props<Option>) {
   const { label, languages, selectedLanguage, isLanguageAllowed = () => true, onSelect } = props;
   const { crashReporter } = useServices();
   const isLargeText = useIsLargeText();
+  const isMotionReduced = useReducedMotion();
   const [areFontsLoaded, setAreFontsLoaded] = useState(false);
 
   useEffect(() => {
@@ -30,7 +32,13 @@ export function LanguageGrid<Option extends Language>(props: Props<Option>) {
       .then(() => setAreFontsLoaded(true));
   }, [crashReporter]);
 
-  if (!areFontsLoaded) return <ActivityIndicator aria-label={label} style={styles.loading} />;
+  if (!areFontsLoaded) {
+    return (
+      <View style={styles.loading}>
+        {!isMotionReduced && <ActivityIndicator aria-label={label} />}
+      </View>
+    );
+  }
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
       {languages.map((language) => (

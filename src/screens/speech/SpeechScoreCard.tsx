@@ -26,7 +26,9 @@ export function SpeechScoreCard({ result, transcript, language }: Props) {
   const accent = passed ? 'success' : 'warning';
   const verdict = t(passed ? 'speech.passed' : 'common.tryAgain');
   const missedWords = words.filter((word) => !word.isHeard).map((word) => word.text);
-  useAnnouncement(verdict);
+  const missedWordsLabel =
+    missedWords.length > 0 ? t('speech.missedWords', { words: missedWords.join(' ') }) : undefined;
+  useAnnouncement(passed || !missedWordsLabel ? verdict : `${verdict}. ${missedWordsLabel}`);
 
   return (
     <RiseIn testID="speech-score" style={[styles.card, { backgroundColor: theme[accent].tint }]}>
@@ -44,11 +46,7 @@ export function SpeechScoreCard({ result, transcript, language }: Props) {
             language={language}
             accessible={missedWords.length > 0}
             role={missedWords.length > 0 ? 'group' : undefined}
-            aria-label={
-              missedWords.length > 0
-                ? t('speech.missedWords', { words: missedWords.join(' ') })
-                : undefined
-            }
+            aria-label={missedWordsLabel}
             style={styles.words}
           >
             {words.map(({ text, isHeard }, index) => (
