@@ -13,6 +13,10 @@ export function getLaunchOptions(): LaunchOptions {
   }
   return {
     executablePath,
-    args: ['--autoplay-policy=no-user-gesture-required', '--disable-background-networking'],
+    args: [
+      '--autoplay-policy=no-user-gesture-required',
+      '--disable-background-networking',
+      '--disable-audio-output',
+    ],
   };
 }

@@ -1,29 +1,41 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 
-import { radius, spacing } from '../../theme/tokens';
+import { radius } from '../../theme/tokens';
 
 const BAR_HEIGHTS = [8, 14, 24, 17, 30, 36, 21, 28, 15, 22, 9];
+const BAR_WIDTH = 5;
+const BAR_PITCH = 10;
+
+// The bars are interleaved in three layers, so three animations move all of them.
+const LAYER_DELAYS_MS = [0, 250, 130];
 
 type Props = { isPlaying: boolean; color: string };
 
-export function Waveform({ isPlaying, color }: Props) {
+export const Waveform = memo(function Waveform({ isPlaying, color }: Props) {
   const isAnimated = !useReducedMotion() && isPlaying;
   return (
-    <View aria-hidden style={[styles.row, !isPlaying && styles.idle]}>
-      {BAR_HEIGHTS.map((height, index) => (
+    <View aria-hidden style={[styles.waveform, !isPlaying && styles.idle]}>
+      {LAYER_DELAYS_MS.map((animationDelay, layerIndex) => (
         <Animated.View
-          key={index}
-          style={[
-            styles.bar,
-            { height, backgroundColor: color },
-            isAnimated && [animations.pulse, { animationDelay: (index * 170) % 400 }],
-          ]}
-        />
+          key={layerIndex}
+          style={[styles.layer, isAnimated && [animations.pulse, { animationDelay }]]}
+        >
+          {BAR_HEIGHTS.map(
+            (height, index) =>
+              index % LAYER_DELAYS_MS.length === layerIndex && (
+                <View
+                  key={index}
+                  style={[styles.bar, { height, left: index * BAR_PITCH, backgroundColor: color }]}
+                />
+              ),
+          )}
+        </Animated.View>
       ))}
     </View>
   );
-}
+});
 
 const animations = css.create({
   pulse: {
@@ -36,7 +48,8 @@ const animations = css.create({
 });
 
 const styles = StyleSheet.create({
-  row: { height: 36, flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 1 },
+  waveform: { width: (BAR_HEIGHTS.length - 1) * BAR_PITCH + BAR_WIDTH, height: 36 },
   idle: { opacity: 0.4 },
-  bar: { width: 5, borderRadius: radius.full },
+  layer: { position: 'absolute', width: '100%', height: '100%', justifyContent: 'center' },
+  bar: { position: 'absolute', width: BAR_WIDTH, borderRadius: radius.full },
 });

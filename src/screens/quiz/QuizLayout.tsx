@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -34,6 +34,8 @@ export function QuizLayout({ session, question, prompt, isClipPlaying, children 
   const { fontScale } = useWindowDimensions();
   const { itemIndex, questions, status, answer, attempt } = session;
   const isRevealed = status === 'answered' || status === 'unplayable';
+  // The verdict and the marked choices render first; the heavier feedback card follows them.
+  const hasFeedback = useDeferredValue(isRevealed) && isRevealed;
   const isLastItem = itemIndex === questions.length - 1;
   const minHeight = STAGE_HEIGHTS[isCompact ? 'compact' : 'regular'] * Math.max(1, fontScale);
 
@@ -73,7 +75,7 @@ export function QuizLayout({ session, question, prompt, isClipPlaying, children 
       {/* The stage's height does not depend on its content, so the choices never move. */}
       <View style={[{ minHeight }, !isCompact && styles.growingStage]}>
         <View style={StyleSheet.absoluteFill}>
-          {isRevealed ? <FeedbackCard session={session} question={question} /> : children}
+          {hasFeedback ? <FeedbackCard session={session} question={question} /> : children}
         </View>
       </View>
       <TextChoices
@@ -82,7 +84,7 @@ export function QuizLayout({ session, question, prompt, isClipPlaying, children 
         isRevealed={isRevealed}
         onSelect={(meaningId) => session.submitAnswer(itemIndex, meaningId)}
       />
-      {isCompact && isRevealed && <MeaningNote meaningId={question.meaning.id} />}
+      {isCompact && hasFeedback && <MeaningNote meaningId={question.meaning.id} />}
     </Screen>
   );
 }
