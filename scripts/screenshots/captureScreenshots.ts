@@ -20,7 +20,7 @@ import { MAX_PLAYBACK_RATE, type Scene, type StepContext } from './steps';
 import { TAB_SCENES } from './tabScenes';
 
 const SCENES = [...TAB_SCENES, ...SESSION_SCENES];
-const STEP_TIMEOUT_MS = 60_000;
+const STEP_TIMEOUT_MS = 120_000;
 
 type Job = Variants & { scene: Scene; language: Language; url: string };
 

@@ -31,6 +31,16 @@ function scrollContent(page: Page, pageCount: number): Promise<boolean> {
   }, pageCount);
 }
 
+/** An image outside the viewport loads lazily, so it is not awaited. */
+function waitForImages(page: Page): Promise<unknown> {
+  return page.waitForFunction(() =>
+    [...document.images].every((image) => {
+      const { top, bottom } = image.getBoundingClientRect();
+      return image.complete || bottom <= 0 || top >= innerHeight;
+    }),
+  );
+}
+
 type Request = Variants & { stateId: string; language: string; maxPageCount: number };
 
 /** Captures the state that `page` shows in every size and colour scheme, without reloading. */
@@ -46,7 +56,7 @@ export async function captureState(page: Page, request: Request): Promise<Screen
       for (let pageNumber = 1; pageNumber <= maxPageCount; pageNumber += 1) {
         if (pageNumber > 1 && !(await scrollContent(page, 1))) break;
         await page.waitForTimeout(RENDER_MS);
-        await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+        await waitForImages(page);
         const fileName = `${stateId}.${language}.${size}.${colorScheme}.${pageNumber}.png`;
         await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
         screenshots.push({ stateId, fileName, textFaults: await findTextFaults(page) });

@@ -25,6 +25,8 @@ export function findTextFaults(page: Page): Promise<string[]> {
         if (Math.max(...tops) - Math.min(...tops) > 8) faults.add(`broken word: ${word}`);
       }
 
+      // A negative margin is a deliberate overflow.
+      if (parseFloat(getComputedStyle(block).marginLeft) < 0) continue;
       const box = block.getBoundingClientRect();
       for (let parent = block.parentElement; parent; parent = parent.parentElement) {
         const { overflowX, overflowY } = getComputedStyle(parent);

@@ -18,6 +18,22 @@ const DRIVE_LENGTH = getFullTestLength('G2');
 /** The quiz, the drill and the full test. */
 export const SESSION_SCENES: Scene[] = [
   {
+    // Short enough to run with `--languages all`.
+    name: 'main-screens',
+    steps: [
+      capture('home'),
+      tap('tab-settings'),
+      capture('settings', 3),
+      tap('tab-home', 'quick-quiz'),
+      answerItems(1, 1),
+      waitFor('feedback'),
+      capture('quiz'),
+      tap('exit', 'full-test', 'start-drive'),
+      waitFor(/^choice-/),
+      capture('drive'),
+    ],
+  },
+  {
     name: 'practise',
     steps: [
       tap('tab-practise'),
@@ -32,9 +48,11 @@ export const SESSION_SCENES: Scene[] = [
       tap('quick-quiz'),
       capture('question'),
       answerItems(1, 1),
+      waitFor('feedback'),
       capture('incorrect', 2),
       tap('next'),
       answerItems(1, 0),
+      waitFor('feedback'),
       capture('correct'),
     ],
   },
@@ -54,6 +72,7 @@ export const SESSION_SCENES: Scene[] = [
     setup: { settings: { audioFault: 'missing' } },
     steps: [
       tap('quick-quiz'),
+      waitFor('feedback'),
       capture('quiz-clip-missing'),
       tap('exit', 'full-test', 'start-drive'),
       capture('drive-clip-missing'),
@@ -67,6 +86,7 @@ export const SESSION_SCENES: Scene[] = [
       tap('quick-quiz'),
       simulate({ databaseFault: 'write' }),
       answerItems(1, 0),
+      waitFor('feedback'),
       capture('quiz'),
       tap('exit'),
       capture('unsaved-dialog'),

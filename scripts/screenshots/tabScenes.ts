@@ -100,6 +100,7 @@ export const TAB_SCENES: Scene[] = [
       tap('quiz-signals'),
       capture('quiz'),
       tapFirst(/^choice-/),
+      waitFor('feedback'),
       capture('quiz-feedback'),
     ],
   },

@@ -5,15 +5,15 @@ import { useTheme } from '../theme/ThemeContext';
 import { spacing } from '../theme/tokens';
 
 /** A divider between a ScrollView and its pinned footer, shown while the content overflows. */
-export function useScrollDivider(hasFooter: boolean) {
+export function useScrollDivider(hasFooter: boolean, isForced = false) {
   const theme = useTheme();
   const heights = useRef({ frame: Infinity, content: 0 });
   const [isOverflowing, setIsOverflowing] = useState(false);
 
   function updateHeights(changes: Partial<typeof heights.current>) {
     const { frame, content } = Object.assign(heights.current, changes);
-    // An overflow of padding alone hides nothing.
-    setIsOverflowing(hasFooter && content - frame > spacing.lg);
+    // The content's smallest bottom padding can overflow without hiding anything.
+    setIsOverflowing(hasFooter && content - frame > spacing.xs);
   }
 
   return {
@@ -24,7 +24,7 @@ export function useScrollDivider(hasFooter: boolean) {
     },
     footerStyle: {
       borderTopWidth: StyleSheet.hairlineWidth,
-      borderTopColor: isOverflowing ? theme.border : 'transparent',
+      borderTopColor: isForced || isOverflowing ? theme.border : 'transparent',
     },
   };
 }

@@ -74,6 +74,7 @@ const useStyles = createThemedStyles((theme) => ({
   tab: {
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: '17%',
     alignItems: 'center',
     gap: 2,
     paddingTop: spacing.sm,

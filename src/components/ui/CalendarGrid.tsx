@@ -25,7 +25,13 @@ export function CalendarGrid({ weeks, renderDay, gap = 0 }: Props) {
     <View style={{ gap }}>
       <View aria-hidden>
         {renderWeek(weeks[0] ?? [], (date) => (
-          <AppText variant="caption" color="secondary" align="center" maxFontSizeMultiplier={1.2}>
+          <AppText
+            variant="caption"
+            color="secondary"
+            align="center"
+            maxFontSizeMultiplier={1.2}
+            style={styles.weekday}
+          >
             {formatDate(date, 'weekday', language)}
           </AppText>
         ))}
@@ -38,4 +44,6 @@ export function CalendarGrid({ weeks, renderDay, gap = 0 }: Props) {
 const styles = StyleSheet.create({
   week: { flexDirection: 'row' },
   cell: { flex: 1 },
+  // Urdu does not abbreviate weekdays, and its Thursday is wider than a cell.
+  weekday: { marginHorizontal: -6 },
 });

@@ -13,16 +13,19 @@ type Props = {
   footer?: ReactNode;
   /** Set when `children` is a virtualised list, which scrolls by itself. */
   hasOwnScroll?: boolean;
+  /** With `hasOwnScroll`, whether the list continues behind the footer. */
+  isOverflowing?: boolean;
   /** The content scrolls back to the top when this changes. */
   scrollKey?: string | number;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 };
 
-export function Screen({ header, footer, hasOwnScroll, scrollKey, contentStyle, children }: Props) {
+export function Screen(props: Props) {
+  const { header, footer, hasOwnScroll, scrollKey, contentStyle, children } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { scrollViewProps, footerStyle } = useScrollDivider(Boolean(footer));
+  const { scrollViewProps, footerStyle } = useScrollDivider(Boolean(footer), props.isOverflowing);
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const safeArea = { paddingTop: insets.top, paddingBottom: isAboveTabBar ? 0 : insets.bottom };
 

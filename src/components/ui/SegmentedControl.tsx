@@ -54,5 +54,7 @@ const useStyles = createThemedStyles((theme) => ({
     paddingHorizontal: spacing.xs,
     borderRadius: radius.md - 2,
   },
-  selected: { backgroundColor: theme.background, boxShadow: cardShadow },
+  selected: theme.isDark
+    ? { backgroundColor: theme.primary.tint, boxShadow: `inset 0 0 0 1.5px ${theme.primary.fill}` }
+    : { backgroundColor: theme.background, boxShadow: cardShadow },
 }));

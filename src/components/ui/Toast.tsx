@@ -14,9 +14,7 @@ import { RiseIn } from './RiseIn';
 
 const TOAST_TIMEOUT_MS = 3500;
 
-// Clears the tab bar and a screen's pinned button.
-const BOTTOM_OFFSET = 84;
-
+/** Covers the header, so that the choices and the main action stay in view. */
 export function Toast() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -32,7 +30,7 @@ export function Toast() {
 
   if (!message) return null;
   return (
-    <RiseIn role="alert" style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <RiseIn role="alert" style={[styles.toast, { top: insets.top + spacing.xs }]}>
       <Icon icon={CircleAlert} color="white" />
       <AppText variant="small" weight="semibold" color="white" style={styles.message}>
         {message}

@@ -3,12 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Path, Rect } from 'react-native-svg';
 
 import { Icon } from '../../components/ui/Icon';
+import { useTheme } from '../../theme/ThemeContext';
 import { palette, spacing } from '../../theme/tokens';
 
 /** The learner's car on the road to the test, as far along as `ratio`. */
 export function MasteryRoad({ ratio }: { ratio: number }) {
+  // Asphalt is also the dark theme's background.
+  const backgroundColor = useTheme().isDark ? palette.road : palette.asphalt;
   return (
-    <View aria-hidden style={styles.road}>
+    <View aria-hidden style={[styles.road, { backgroundColor }]}>
       <View style={[styles.travelled, { flexGrow: ratio }]} />
       <Svg width={30} height={18} viewBox="0 0 30 18">
         <Rect
@@ -47,7 +50,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     paddingEnd: spacing.lg,
-    backgroundColor: palette.asphalt,
   },
   travelled: { flexBasis: spacing.lg, height: 3, backgroundColor: palette.laneYellow },
   ahead: { flexBasis: 0, overflow: 'hidden' },

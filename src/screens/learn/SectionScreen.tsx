@@ -73,6 +73,7 @@ export function SectionScreen({ route }: StaticScreenProps<{ sectionId: SectionI
       header={<Header title={t(`common.sections.${sectionId}`)} />}
       footer={mainButton}
       hasOwnScroll
+      isOverflowing={wordings.length > 0}
     >
       <FlatList
         {...WORDING_LIST_PROPS}

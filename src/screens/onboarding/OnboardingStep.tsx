@@ -11,6 +11,7 @@ import { Header } from '../../components/ui/Header';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Screen } from '../../components/ui/Screen';
 import { LANGUAGE_DETAILS } from '../../domain/languages';
+import { useIsCompact } from '../../hooks/useScreenSize';
 import { useInterfaceLanguage } from '../../i18n/LanguageContext';
 import { spacing } from '../../theme/tokens';
 
@@ -25,6 +26,7 @@ type Props = {
 };
 
 export function OnboardingStep({ stepNumber, title, subtitle, footer, children }: Props) {
+  const isCompact = useIsCompact();
   const { t } = useTranslation();
   const { nativeName } = LANGUAGE_DETAILS[useInterfaceLanguage()];
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -56,7 +58,7 @@ export function OnboardingStep({ stepNumber, title, subtitle, footer, children }
 
   return (
     <Screen header={header} footer={footer}>
-      <AppText variant="title" role="heading">
+      <AppText variant={isCompact ? 'heading' : 'title'} weight="extrabold" role="heading">
         {title}
       </AppText>
       {subtitle !== undefined && <AppText color="secondary">{subtitle}</AppText>}

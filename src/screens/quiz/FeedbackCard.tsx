@@ -11,7 +11,7 @@ import { RiseIn } from '../../components/ui/RiseIn';
 import { getPlainText } from '../../domain/content';
 import type { Question } from '../../domain/questions';
 import { useProfile } from '../../hooks/useProfile';
-import { useIsCompact } from '../../hooks/useScreenSize';
+import { useIsCompact, useIsLargeText } from '../../hooks/useScreenSize';
 import type { Session } from '../../hooks/useSession';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
@@ -23,6 +23,7 @@ type Props = { session: Session; question: Question };
 export function FeedbackCard({ session, question }: Props) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const isCompact = useIsCompact();
   const { testLanguage } = useProfile();
   const { meaning, phrase, choices } = question;
@@ -80,14 +81,14 @@ export function FeedbackCard({ session, question }: Props) {
           </>
         ) : (
           <View style={styles.row}>
-            {hasPicture && <MeaningPicture meaning={meaning} width={isCompact ? 80 : 140} />}
+            <MeaningPicture meaning={meaning} width={isCompact ? 80 : 140} />
             {texts}
           </View>
         )}
         {!isCompact && <MeaningNote meaningId={meaning.id} />}
       </ScrollView>
       {session.status === 'answered' && (
-        <View style={styles.buttons}>
+        <View style={[styles.buttons, isLargeText && styles.wrapped]}>
           <LabelledPlayButton
             phraseId={phrase.id}
             language={language}
@@ -126,5 +127,6 @@ const useStyles = createThemedStyles((theme) => ({
   pictureArea: { flexGrow: 1, minHeight: 72, maxHeight: 200, alignItems: 'center' },
   largePicture: { position: 'absolute', height: '100%', aspectRatio: 4 / 3 },
   buttons: { flexDirection: 'row', gap: spacing.sm },
+  wrapped: { flexWrap: 'wrap', justifyContent: 'center' },
   button: { flexGrow: 1, flexShrink: 1 },
 }));

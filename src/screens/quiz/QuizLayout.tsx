@@ -11,12 +11,14 @@ import { TextChoices } from '../../components/session/TextChoices';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import type { Question } from '../../domain/questions';
-import { useIsCompact } from '../../hooks/useScreenSize';
+import { useIsCompact, useIsLargeText } from '../../hooks/useScreenSize';
 import type { Session } from '../../hooks/useSession';
 import { spacing } from '../../theme/tokens';
 import { FeedbackCard } from './FeedbackCard';
 
-const STAGE_HEIGHTS = { compact: 136, regular: 250 };
+const STAGE_HEIGHTS = { compact: 130, regular: 250 };
+// With large text, a taller stage would push every choice off the screen.
+const MAX_STAGE_HEIGHT = 320;
 
 type Props = {
   session: Session;
@@ -31,13 +33,17 @@ type Props = {
 export function QuizLayout({ session, question, prompt, isClipPlaying, children }: Props) {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
+  const isLargeText = useIsLargeText();
   const { fontScale } = useWindowDimensions();
   const { itemIndex, questions, status, answer, attempt } = session;
   const isRevealed = status === 'answered' || status === 'unplayable';
   // The verdict and the marked choices render first; the heavier feedback card follows them.
   const hasFeedback = useDeferredValue(isRevealed) && isRevealed;
   const isLastItem = itemIndex === questions.length - 1;
-  const minHeight = STAGE_HEIGHTS[isCompact ? 'compact' : 'regular'] * Math.max(1, fontScale);
+  const minHeight = Math.min(
+    MAX_STAGE_HEIGHT,
+    STAGE_HEIGHTS[isCompact ? 'compact' : 'regular'] * Math.max(1, fontScale),
+  );
 
   // The verdict is pinned, so that it shows even after scrolling to the last choice.
   const header = (
@@ -52,9 +58,11 @@ export function QuizLayout({ session, question, prompt, isClipPlaying, children 
       </View>
     </>
   );
+  // Pinned, a large notice would cover the choices.
+  const saveError = session.hasSaveError && <SaveErrorNotice onRetry={session.saveAttempt} />;
   const footer = (
     <>
-      {session.hasSaveError && <SaveErrorNotice onRetry={session.saveAttempt} />}
+      {!isLargeText && saveError}
       <Button
         label={t(isLastItem ? 'session.seeResult' : 'common.next')}
         isDisabled={!isRevealed}
@@ -85,6 +93,7 @@ export function QuizLayout({ session, question, prompt, isClipPlaying, children 
         onSelect={(meaningId) => session.submitAnswer(itemIndex, meaningId)}
       />
       {isCompact && hasFeedback && <MeaningNote meaningId={question.meaning.id} />}
+      {isLargeText && saveError}
     </Screen>
   );
 }

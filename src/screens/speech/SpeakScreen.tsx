@@ -11,6 +11,7 @@ import { Screen } from '../../components/ui/Screen';
 import { getMeanings, getWording } from '../../data/content';
 import { useProfile } from '../../hooks/useProfile';
 import { useServices } from '../../hooks/useRuntime';
+import { useIsCompact } from '../../hooks/useScreenSize';
 import { spacing } from '../../theme/tokens';
 import { MicrophoneButton } from './MicrophoneButton';
 import { SpeechNotice } from './SpeechNotice';
@@ -31,6 +32,7 @@ function SpeechCheck({ phraseId }: Props) {
   const navigation = useNavigation();
   const { device } = useServices();
   const { testLevel, testLanguage } = useProfile();
+  const isCompact = useIsCompact();
   const scrollView = useRef<ScrollView>(null);
   const { meaning, phrase } = getWording(phraseId);
   const { state, toggleListening } = useSpeechCheck(phrase, testLanguage);
@@ -64,8 +66,15 @@ function SpeechCheck({ phraseId }: Props) {
 
   const header = (
     <Header title={t('speech.title')}>
-      <AppText variant="small" color="secondary" maxFontSizeMultiplier={1.4}>
-        {t('common.countOfTotal', { value: index + 1, total: meanings.length })}
+      <AppText
+        language="en"
+        weight="bold"
+        color="secondary"
+        maxFontSizeMultiplier={1.4}
+        role="heading"
+        aria-label={t('common.countOfTotal', { value: index + 1, total: meanings.length })}
+      >
+        {`${index + 1} / ${meanings.length}`}
       </AppText>
     </Header>
   );
@@ -95,7 +104,7 @@ function SpeechCheck({ phraseId }: Props) {
   );
 
   return (
-    <Screen header={header} footer={footer} hasOwnScroll>
+    <Screen header={header} footer={footer} hasOwnScroll isOverflowing={isCompact}>
       <ScrollView
         ref={scrollView}
         contentContainerStyle={styles.content}

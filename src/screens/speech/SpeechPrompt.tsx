@@ -17,7 +17,7 @@ export function SpeechPrompt({ meaning, phrase, isPlaybackDisabled }: Props) {
   const { t } = useTranslation();
   const { testLanguage } = useProfile();
   const hasAudio = useHeardLanguage() === testLanguage;
-  const playback = { phraseId: phrase.id, isDisabled: isPlaybackDisabled };
+  const playback = { phraseId: phrase.id, isDisabled: isPlaybackDisabled, style: styles.button };
   return (
     <Card style={styles.card}>
       <AppText variant="small" color="secondary">
@@ -40,4 +40,5 @@ export function SpeechPrompt({ meaning, phrase, isPlaybackDisabled }: Props) {
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingTop: spacing.sm },
+  button: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });
