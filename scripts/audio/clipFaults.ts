@@ -4,7 +4,8 @@ import { ENCODING_SETTINGS } from './settings';
 import { countWordErrors, hasSwappedDirection, normalizeWords } from './wordErrors';
 
 const MAX_NORMAL_SPEED_ERROR_RATE = 0.12;
-const LOUDNESS_TOLERANCE_LU = 2;
+// The added silence lowers the reading of a one-word clip by more than 2 LU.
+const LOUDNESS_TOLERANCE_LU = 4;
 const MIN_SECONDS_PER_CHARACTER = 0.03;
 const MAX_SECONDS_PER_CHARACTER = 0.2;
 const MAX_EXTRA_SECONDS = 1;

@@ -72,7 +72,8 @@ export async function measureClips(clips: ClipFile[], jobCount: number): Promise
   const batching = { label: 'measured', batchSize: CLIPS_PER_BATCH, jobCount };
   await runBatches([...uncachedClips.values()], batching, async (batch) => {
     const entries = await withTemporaryDirectory((directory) => measureBatch(batch, directory));
-    Object.assign(cache, Object.fromEntries(entries));
+    // Reading again keeps the entries of a concurrent check.
+    Object.assign(cache, readJsonRecord(MEASUREMENT_CACHE_PATH), Object.fromEntries(entries));
     writeJsonRecord(MEASUREMENT_CACHE_PATH, cache);
   });
 

@@ -19,6 +19,7 @@ const SPELLING_VARIANTS = {
   drivetest: 'drive test',
   handbrake: 'hand brake',
   hov: 'h o v',
+  into: 'in to',
   kilometres: 'kilometers',
   licence: 'license',
   manoeuvre: 'maneuver',
@@ -28,6 +29,7 @@ const SPELLING_VARIANTS = {
   qew: 'q e w',
   reenter: 're enter',
   seatbelt: 'seat belt',
+  slowdown: 'slow down',
   streetcar: 'street car',
   uphill: 'up hill',
 };
@@ -39,6 +41,7 @@ const HOMOPHONES = {
   four: 'for',
   hear: 'here',
   know: 'no',
+  oh: 'o',
   their: 'there',
   too: 'to',
   two: 'to',

@@ -44,11 +44,20 @@ function synthesizePcm(pico: PicoModule, markup: string): Buffer {
     return pico.getValue(pointer, 'i32');
   }
 
+  /** Calls a function whose last parameter points to the handle to release. */
+  function releaseHandle(name: string, system: number, handle: number): void {
+    const pointer = allocate(4);
+    pico.setValue(pointer, handle, 'i32');
+    callPico(name, system, pointer);
+  }
+
   const system = createHandle('initialize', allocate(SYSTEM_MEMORY_BYTES), SYSTEM_MEMORY_BYTES);
   const voiceName = allocateString('French');
   callPico('createVoiceDefinition', system, voiceName);
-  for (const fileName of RESOURCE_FILE_NAMES) {
-    const resource = createHandle('loadResource', system, allocateString(fileName));
+  const resources = RESOURCE_FILE_NAMES.map((fileName) =>
+    createHandle('loadResource', system, allocateString(fileName)),
+  );
+  for (const resource of resources) {
     const resourceName = allocate(BUFFER_BYTES);
     callPico('getResourceName', system, resource, resourceName);
     callPico('addResourceToVoiceDefinition', system, voiceName, resourceName);
@@ -71,6 +80,9 @@ function synthesizePcm(pico: PicoModule, markup: string): Buffer {
     } while (status === STATUS_BUSY);
   }
 
+  // A loaded resource holds a file descriptor, and Emscripten has only 4096.
+  releaseHandle('disposeEngine', system, engine);
+  for (const resource of resources) releaseHandle('unloadResource', system, resource);
   allocations.forEach((pointer) => pico._free(pointer));
   return Buffer.concat(chunks);
 }

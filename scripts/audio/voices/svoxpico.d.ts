@@ -5,6 +5,7 @@ declare module '@echogarden/svoxpico-wasm' {
     FS: { writeFile(path: string, data: Uint8Array): void };
     _malloc(sizeBytes: number): number;
     _free(pointer: number): void;
+    setValue(pointer: number, value: number, type: 'i32'): void;
     getValue(pointer: number, type: 'i16' | 'i32'): number;
   };
 
