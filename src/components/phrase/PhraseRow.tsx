@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getPlainText, type Wording } from '../../domain/content';
 import type { TestLanguage } from '../../domain/languages';
-import { useIsCompact } from '../../hooks/useScreenSize';
+import { useIsCompact, useIsLargeText } from '../../hooks/useScreenSize';
 import { spacing } from '../../theme/tokens';
 import { Card } from '../ui/Card';
 import { MeaningPicture } from './MeaningPicture';
@@ -19,11 +19,12 @@ type Props = Wording & {
 
 /** A bilingual row: the picture if there is one, the phrase over its meaning, and play. */
 export function PhraseRow({ meaning, phrase, language, children }: Props) {
+  const isLargeText = useIsLargeText();
   const pictureWidth = useIsCompact() ? 52 : 72;
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        {meaning.illustrationId !== null && (
+        {!isLargeText && meaning.illustrationId !== null && (
           <MeaningPicture meaning={meaning} width={pictureWidth} />
         )}
         <View style={styles.texts}>

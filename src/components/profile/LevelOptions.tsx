@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { LEVELS, type Level } from '../../domain/content';
+import { useIsLargeText } from '../../hooks/useScreenSize';
 import { spacing } from '../../theme/tokens';
 import { SpotPicture } from '../illustrations/SpotPicture';
 import { AppText } from '../ui/AppText';
@@ -11,6 +12,7 @@ type Props = { label: string; selectedLevel: Level; onSelect: (level: Level) => 
 
 export function LevelOptions({ label, selectedLevel, onSelect }: Props) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <View role="radiogroup" aria-label={label} style={styles.options}>
       {LEVELS.map((level) => (
@@ -21,7 +23,7 @@ export function LevelOptions({ label, selectedLevel, onSelect }: Props) {
           testID={`level-${level}`}
           style={styles.option}
         >
-          <SpotPicture name={level === 'G' ? 'highway' : 'city'} width={104} />
+          {!isLargeText && <SpotPicture name={level === 'G' ? 'highway' : 'city'} width={104} />}
           <View style={styles.texts}>
             <AppText variant="heading">{t(`common.levels.${level}.title`)}</AppText>
             <AppText variant="small" color="secondary">

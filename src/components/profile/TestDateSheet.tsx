@@ -12,6 +12,7 @@ import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 import { CalendarGrid } from '../ui/CalendarGrid';
 import { IconButton } from '../ui/IconButton';
 import { Sheet } from '../ui/Sheet';
@@ -65,7 +66,7 @@ export function TestDateSheet({ onClose }: { onClose: () => void }) {
   }
 
   const buttons = (
-    <View style={styles.buttons}>
+    <ButtonRow>
       {testDate !== null && (
         <Button
           variant="secondary"
@@ -81,7 +82,7 @@ export function TestDateSheet({ onClose }: { onClose: () => void }) {
         testID="save-date"
         style={styles.fill}
       />
-    </View>
+    </ButtonRow>
   );
 
   return (
@@ -121,6 +122,5 @@ const useStyles = createThemedStyles((theme) => ({
   today: { backgroundColor: theme.primary.tint },
   selected: { backgroundColor: theme.primary.solid },
   past: { opacity: 0.3 },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
   fill: { flex: 1 },
 }));

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsCompact } from '../../hooks/useScreenSize';
+import { useIsCompact, useIsLargeText } from '../../hooks/useScreenSize';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
 import { MeaningPicture } from '../phrase/MeaningPicture';
@@ -11,11 +11,15 @@ import { RiseIn } from '../ui/RiseIn';
 import { getChoiceState, type ChoicesProps } from './choiceState';
 import { VerdictBadge } from './VerdictBadge';
 
+const LIST_PICTURE_WIDTH = 96;
+
 type Props = ChoicesProps & { hasCaptions: boolean };
 
 export function PictureChoices(props: Props) {
   const styles = useStyles();
   const isCompact = useIsCompact();
+  // A large caption does not fit in half of the width.
+  const isList = useIsLargeText() && props.hasCaptions;
   const { t } = useTranslation();
   return (
     <RiseIn style={styles.grid}>
@@ -30,15 +34,23 @@ export function PictureChoices(props: Props) {
             disabled={props.isRevealed}
             onPress={() => props.onSelect(choice.id)}
             testID={`choice-${choice.id}`}
-            style={[styles.choice, state === 'unchosen' && styles.unchosen]}
+            style={[
+              styles.choice,
+              isList && styles.listChoice,
+              state === 'unchosen' && styles.unchosen,
+            ]}
           >
-            <MeaningPicture meaning={choice} borderRadius={0} />
+            <MeaningPicture
+              meaning={choice}
+              width={isList ? LIST_PICTURE_WIDTH : undefined}
+              borderRadius={0}
+            />
             {props.hasCaptions && (
-              <View style={styles.caption}>
+              <View style={[styles.caption, isList && styles.listCaption]}>
                 <MeaningText
                   meaningId={choice.id}
                   variant={isCompact ? 'caption' : 'small'}
-                  align="center"
+                  align={isList ? 'start' : 'center'}
                 />
               </View>
             )}
@@ -62,6 +74,8 @@ const useStyles = createThemedStyles((theme) => ({
     rowGap: spacing.sm + 2,
   },
   choice: { width: '48.5%', padding: 0, overflow: 'hidden' },
+  listChoice: { width: '100%', flexDirection: 'row', alignItems: 'center' },
+  listCaption: { flex: 1 },
   unchosen: { opacity: 0.4 },
   caption: {
     flexGrow: 1,

@@ -85,5 +85,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg,
   },
   stacked: { flexDirection: 'column' },
-  texts: { flexShrink: 1, gap: 2 },
+  texts: { maxWidth: '100%', flexShrink: 1, gap: 2 },
 });

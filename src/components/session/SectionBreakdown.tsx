@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { findWording } from '../../data/content';
 import { countCorrect, type AttemptItem } from '../../domain/attempt';
 import { SECTION_IDS } from '../../domain/content';
+import { useIsLargeText } from '../../hooks/useScreenSize';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -13,6 +14,7 @@ const STRONG_RATIO = 0.75;
 
 export function SectionBreakdown({ items }: { items: readonly AttemptItem[] }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <Card style={styles.card}>
       {SECTION_IDS.map((sectionId) => {
@@ -27,11 +29,13 @@ export function SectionBreakdown({ items }: { items: readonly AttemptItem[] }) {
             <AppText variant="small" style={styles.name}>
               {t(`common.sections.${sectionId}`)}
             </AppText>
-            <ProgressBar
-              ratio={ratio}
-              accent={ratio >= STRONG_RATIO ? 'success' : 'warning'}
-              style={styles.bar}
-            />
+            {!isLargeText && (
+              <ProgressBar
+                ratio={ratio}
+                accent={ratio >= STRONG_RATIO ? 'success' : 'warning'}
+                style={styles.bar}
+              />
+            )}
             <AppText variant="small" weight="bold" language="en" align="end" style={styles.score}>
               {`${correctCount}/${sectionItems.length}`}
             </AppText>

@@ -18,6 +18,8 @@ type Props = {
   icon?: LucideIcon;
   isDisabled?: boolean;
   accessibilityLabel?: string;
+  /** Limits the text size of a button in a header. */
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 };
@@ -37,6 +39,7 @@ export function Button({
   isPill,
   icon,
   isDisabled,
+  maxFontSizeMultiplier = 2,
   style,
   ...touchableProps
 }: Props) {
@@ -60,6 +63,7 @@ export function Button({
         weight="semibold"
         color={color}
         align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.label}
       >
         {label}

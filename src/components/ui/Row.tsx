@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Language } from '../../domain/languages';
+import { useIsLargeText } from '../../hooks/useScreenSize';
 import { spacing, type Accent } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { PressableCard } from './Card';
@@ -27,10 +28,12 @@ export type RowProps = {
 /** An icon tile, a title with its subtitle, and a trailing element. */
 export function Row(props: RowProps) {
   const { title, subtitle, language, subtitleLanguage = language, icon, accent, trailing } = props;
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
-      {props.leading}
-      {icon && <IconTile icon={icon} accent={accent} />}
+      {/* Large text needs the width of the picture. */}
+      {!isLargeText && props.leading}
+      {!isLargeText && icon && <IconTile icon={icon} accent={accent} />}
       <View style={styles.texts}>
         <AppText weight="semibold" language={language}>
           {title}

@@ -35,7 +35,12 @@ export function Sheet({ title, onClose, footer, children }: Props) {
           style={[styles.sheet, { paddingBottom: insets.bottom + spacing.md }]}
         >
           <View style={styles.header}>
-            <AppText variant="heading" role="heading" style={styles.title}>
+            <AppText
+              variant="heading"
+              role="heading"
+              maxFontSizeMultiplier={1.4}
+              style={styles.title}
+            >
               {title}
             </AppText>
             <IconButton icon={X} label={t('common.close')} onPress={onClose} testID="close-sheet" />

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsLargeText } from '../../hooks/useScreenSize';
@@ -9,8 +9,14 @@ import { PressableCard } from './Card';
 import { IconTile } from './IconTile';
 
 /** Puts cards that have `flex: 1` side by side, or stacks them when the text is large. */
-export function TileRow({ children }: { children: ReactNode }) {
-  return <View style={[styles.stack, !useIsLargeText() && styles.row]}>{children}</View>;
+export function TileRow({ gap = spacing.md, children }: { gap?: number; children: ReactNode }) {
+  if (!useIsLargeText()) return <View style={[styles.row, { gap }]}>{children}</View>;
+  // Each child has a row of its own, so that its `flex` still sets its width, not its height.
+  return (
+    <View style={{ gap }}>
+      {Children.map(children, (child) => child && <View style={styles.row}>{child}</View>)}
+    </View>
+  );
 }
 
 type LinkTileProps = {
@@ -37,7 +43,6 @@ export function LinkTile({ icon, accent, title, subtitle, onPress, testID }: Lin
 }
 
 const styles = StyleSheet.create({
-  stack: { gap: spacing.md },
   row: { flexDirection: 'row' },
   tile: { flex: 1, gap: spacing.md, padding: spacing.md + 2 },
 });

@@ -10,6 +10,7 @@ import { Touchable } from '../../components/ui/Touchable';
 import { getDaysUntil } from '../../domain/countdown';
 import { toPercent } from '../../domain/mastery';
 import { useProfile, useToday } from '../../hooks/useProfile';
+import { useIsLargeText } from '../../hooks/useScreenSize';
 import { formatDate } from '../../i18n/dateFormat';
 import { palette, radius, spacing } from '../../theme/tokens';
 import { MasteryRoad } from './MasteryRoad';
@@ -58,6 +59,7 @@ function Countdown() {
 
 export function CountdownCard({ masteryRatio }: { masteryRatio: number }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const percent = toPercent(masteryRatio);
   return (
@@ -80,7 +82,7 @@ export function CountdownCard({ masteryRatio }: { masteryRatio: number }) {
           </Svg>
         </View>
         <View style={styles.summary}>
-          <View style={styles.texts}>
+          <View style={[styles.texts, isLargeText && styles.fullWidth]}>
             <Countdown />
           </View>
           <View role="img" aria-label={t('common.percentMastered', { percent })}>
@@ -106,8 +108,15 @@ export function CountdownCard({ masteryRatio }: { masteryRatio: number }) {
 
 const styles = StyleSheet.create({
   card: { borderRadius: radius.lg, overflow: 'hidden', backgroundColor: palette.brandBlue },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+  },
   texts: { flex: 1, gap: 2 },
+  fullWidth: { minWidth: '100%' },
   dayCount: {
     flexDirection: 'row',
     flexWrap: 'wrap',

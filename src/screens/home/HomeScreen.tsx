@@ -56,6 +56,7 @@ export function HomeScreen() {
         isPill
         label={`${testLevel} · ${t(`common.testLanguages.${testLanguage}`)}`}
         onPress={() => navigation.navigate('Tabs', { screen: 'SettingsTab' })}
+        maxFontSizeMultiplier={1.2}
         style={styles.testButton}
       />
     </Header>

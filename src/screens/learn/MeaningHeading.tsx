@@ -5,15 +5,19 @@ import { MeaningPicture } from '../../components/phrase/MeaningPicture';
 import { MeaningText } from '../../components/phrase/MeaningText';
 import { AppText } from '../../components/ui/AppText';
 import type { Meaning } from '../../domain/content';
+import { useIsLargeText } from '../../hooks/useScreenSize';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
 
 export function MeaningHeading({ meaning }: { meaning: Meaning }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.heading}>
-      {meaning.illustrationId !== null && <MeaningPicture meaning={meaning} width={80} />}
+      {!isLargeText && meaning.illustrationId !== null && (
+        <MeaningPicture meaning={meaning} width={80} />
+      )}
       <View style={styles.texts}>
         {meaning.isEssential && (
           <AppText variant="caption" weight="semibold" color="secondary">

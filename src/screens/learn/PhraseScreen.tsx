@@ -14,6 +14,7 @@ import { getWording } from '../../data/content';
 import { isMastered } from '../../domain/mastery';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useProfile } from '../../hooks/useProfile';
+import { useIsLargeText } from '../../hooks/useScreenSize';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
 import { getCollectionTitleKey } from './collectionTitle';
@@ -29,6 +30,7 @@ export function PhraseScreen({ route }: StaticScreenProps<{ phraseId: string }>)
   const { meaning, phrase } = getWording(phraseId);
   const styles = useStyles();
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { testLanguage } = useProfile();
   const { progress, toggleFlag } = usePhraseProgress(phraseId);
   useAnnouncement(progress.isKnown ? t('learn.markedKnown') : null);
@@ -44,7 +46,11 @@ export function PhraseScreen({ route }: StaticScreenProps<{ phraseId: string }>)
   const footer = progress.isKnown ? (
     <View style={styles.known}>
       <Icon icon={CircleCheck} color="success" />
-      <AppText weight="semibold" color="success" style={styles.knownLabel}>
+      <AppText
+        weight="semibold"
+        color="success"
+        style={[styles.knownLabel, isLargeText && styles.wideLabel]}
+      >
         {t('learn.markedKnown')}
       </AppText>
       <Button
@@ -52,7 +58,7 @@ export function PhraseScreen({ route }: StaticScreenProps<{ phraseId: string }>)
         label={t('learn.undo')}
         onPress={() => toggleFlag('isKnown')}
         testID="undo-known"
-        style={styles.undo}
+        style={isLargeText ? styles.wideUndo : styles.undo}
       />
     </View>
   ) : (
@@ -80,6 +86,7 @@ const useStyles = createThemedStyles((theme) => ({
   star: { marginEnd: -spacing.md },
   known: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.sm,
     paddingStart: spacing.lg,
@@ -87,5 +94,7 @@ const useStyles = createThemedStyles((theme) => ({
     backgroundColor: theme.success.tint,
   },
   knownLabel: { flex: 1 },
+  wideLabel: { minWidth: '80%', paddingTop: spacing.sm },
   undo: { maxWidth: '50%' },
+  wideUndo: { marginStart: 'auto' },
 }));

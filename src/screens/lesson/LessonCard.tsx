@@ -10,6 +10,7 @@ import { SpotPicture } from '../../components/illustrations/SpotPicture';
 import { EnglishAudioBanner } from '../../components/phrase/EnglishAudioBanner';
 import { MeaningNote } from '../../components/phrase/MeaningText';
 import { Button } from '../../components/ui/Button';
+import { ButtonRow } from '../../components/ui/ButtonRow';
 import { RiseIn } from '../../components/ui/RiseIn';
 import { SPEEDS, type Speed } from '../../domain/clip';
 import type { Wording } from '../../domain/content';
@@ -50,7 +51,7 @@ export function LessonCard({ meaning, phrase }: Wording) {
           </View>
         )}
         <PhraseOverview meaning={meaning} phrase={phrase} language={language} />
-        <View style={styles.buttons}>
+        <ButtonRow>
           {SPEEDS.map((speed) => {
             const { icon, labelKey } = SPEED_BUTTONS[speed];
             const isPlaying = activeClip?.speed === speed;
@@ -66,7 +67,7 @@ export function LessonCard({ meaning, phrase }: Wording) {
               />
             );
           })}
-        </View>
+        </ButtonRow>
         <MeaningNote meaningId={meaning.id} />
       </RiseIn>
     </>
@@ -81,6 +82,5 @@ const useStyles = createThemedStyles((theme) => ({
     borderRadius: radius.lg,
     backgroundColor: theme.surface,
   },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
   button: { flex: 1 },
 }));

@@ -1,14 +1,14 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SessionHeader } from '../../components/session/SessionHeader';
 import { Button } from '../../components/ui/Button';
+import { ButtonRow } from '../../components/ui/ButtonRow';
 import { Screen } from '../../components/ui/Screen';
 import { useLessonPlan } from '../../hooks/useLessonPlan';
 import { useServices } from '../../hooks/useRuntime';
-import { spacing } from '../../theme/tokens';
 import { AllMasteredView } from './AllMasteredView';
 import { LessonCard } from './LessonCard';
 
@@ -40,7 +40,7 @@ export function LessonScreen() {
     />
   );
   const buttons = (
-    <View style={styles.buttons}>
+    <ButtonRow>
       {cardIndex > 0 && (
         <Button
           variant="secondary"
@@ -56,7 +56,7 @@ export function LessonScreen() {
         testID="next-card"
         style={styles.next}
       />
-    </View>
+    </ButtonRow>
   );
 
   return (
@@ -67,7 +67,6 @@ export function LessonScreen() {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.sm },
   back: { minWidth: '30%', maxWidth: '45%' },
   next: { flex: 1 },
 });

@@ -77,6 +77,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   meter: { flex: 1, gap: spacing.xs },
-  labels: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { flex: 1 },
+  labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  name: { flexGrow: 1, flexShrink: 1 },
 });

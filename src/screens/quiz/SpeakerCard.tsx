@@ -9,7 +9,7 @@ import { Button } from '../../components/ui/Button';
 import { Icon } from '../../components/ui/Icon';
 import { Touchable } from '../../components/ui/Touchable';
 import type { Speed } from '../../domain/clip';
-import { useIsCompact } from '../../hooks/useScreenSize';
+import { useIsCompact, useIsLargeText } from '../../hooks/useScreenSize';
 import { createThemedStyles, useTheme } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
 
@@ -23,6 +23,7 @@ export function SpeakerCard({ isPlaying, onPlay }: Props) {
   const styles = useStyles();
   const theme = useTheme();
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const isCompact = useIsCompact();
   return (
     <View style={styles.card}>
@@ -32,7 +33,7 @@ export function SpeakerCard({ isPlaying, onPlay }: Props) {
         </Touchable>
       )}
       <Waveform isPlaying={isPlaying} color={theme.primary.fill} />
-      <View style={styles.buttons}>
+      <View style={[styles.buttons, isLargeText && styles.wrapped]}>
         <Button
           variant="outline"
           isPill
@@ -75,5 +76,6 @@ const useStyles = createThemedStyles((theme) => ({
     boxShadow: `0 0 0 12px ${theme.primary.fill}26`,
   },
   buttons: { maxWidth: '100%', flexDirection: 'row', gap: spacing.sm },
+  wrapped: { flexWrap: 'wrap', justifyContent: 'center' },
   button: { flexShrink: 1 },
 }));

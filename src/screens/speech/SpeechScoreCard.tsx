@@ -79,6 +79,6 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.md + 2, borderRadius: radius.md },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1, alignItems: 'flex-start' },
-  words: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  words: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs + 2 },
   missedWord: { textDecorationLine: 'underline' },
 });
