@@ -38,7 +38,8 @@ test(
     await tapControls(page, 'pause');
     await audit('drill-paused');
 
-    await suspendTimers(page);
+    // The tap guard after Resume is shorter than this, and the feedback on a miss is longer.
+    await suspendTimers(page, 1000);
     await updateSettings(page, { playbackRate: PLAYBACK_RATE });
     await playClip(page, getControl(page, 'resume'));
     await expectFocusedHeading(page, 'Tap the action');

@@ -40,7 +40,7 @@ test(
 
       await updateSettings(page, { isForeground: false });
       await updateSettings(page, { isForeground: true, playbackRate: PLAYBACK_RATE });
-      await expect(getText(page, 'The drive is paused')).toBeVisible();
+      await expectAnnouncement(page, 'The drive is paused');
       await audit('drive-paused');
 
       const clip = await playClip(page, getControl(page, 'resume'));

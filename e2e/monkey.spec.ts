@@ -67,7 +67,7 @@ Object.entries(SETUPS).forEach(([description, setup], index) => {
       const taps = Array.from({ length: TAPS_PER_ROUND }, () => createTap(random));
       const roundRouteNames = await page.evaluate(performTaps, taps);
       expect(pageErrors, `errors after ${roundRouteNames.join(' ')}`).toEqual([]);
-      roundRouteNames.forEach((name) => routeNames.add(name));
+      roundRouteNames.forEach((name) => routeNames.add(name.replace(/Tab$/, '')));
       await expect
         .poll(() => page.evaluate(stepTowardsHome), {
           message: 'Home is reachable',

@@ -5,6 +5,8 @@ import { expect, test, type Page } from '@playwright/test';
 
 import { findAnimatedElements, findOverflowingTexts, findSmallControls } from './pageProbes';
 
+// A heading on a phone has no level, so the app sets none; only a web page needs a first level.
+const PAGE_ONLY_RULES = ['page-has-heading-one'];
 const COLOR_RULES = ['color-contrast', 'link-in-text-block'];
 
 async function findViolations(builder: AxeBuilder): Promise<string[]> {
@@ -48,7 +50,10 @@ export function auditScreen(page: Page, name: string, options: { shouldRunAxe: b
     }
     if (!options.shouldRunAxe) return;
 
-    expectNone(await findViolations(createAxeBuilder(page)), 'axe, light');
+    expectNone(
+      await findViolations(createAxeBuilder(page).disableRules(PAGE_ONLY_RULES)),
+      'axe, light',
+    );
     // The dark theme changes only colours.
     await setColorScheme(page, name, 'dark');
     expectNone(await findViolations(createAxeBuilder(page).withRules(COLOR_RULES)), 'axe, dark');

@@ -49,8 +49,8 @@ export async function restartApp(page: Page): Promise<void> {
   await waitForFirstScreen(page);
 }
 
-export function updateSettings(page: Page, changes: Partial<PreviewSettings>): Promise<void> {
-  return page.evaluate((values) => window.preview!.updateSettings(values), changes);
+export async function updateSettings(page: Page, changes: Partial<PreviewSettings>): Promise<void> {
+  await page.evaluate((values) => window.preview!.updateSettings(values), changes);
 }
 
 /** Covered screens stay in the document, so this takes the last visible match. */
