@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { RESPONSE_WINDOW_MS } from '../../src/domain/drill';
+import { TAP_GUARD_MS } from '../../src/hooks/useTapGuard';
 import { FEEDBACK_DURATIONS_MS } from '../../src/screens/drill/useDrill';
 import {
   advanceTime,
@@ -130,4 +131,16 @@ describe('with an unsaved answer', () => {
     await pressTestId('cancel');
     expect(screen.getByTestId('resume')).toBeOnTheScreen();
   });
+});
+
+test('a double tap on Resume does not reach the card under it', async () => {
+  const services = await renderDrill();
+  await pressTestId('pause');
+  await pressText('Resume');
+  await answerQuestion(services);
+  expect(readItems(services)).toEqual([]);
+
+  await advanceTime(TAP_GUARD_MS);
+  await answerQuestion(services);
+  expect(readItems(services)).toHaveLength(1);
 });

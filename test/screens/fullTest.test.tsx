@@ -259,3 +259,11 @@ test('a failed save keeps the result on screen, and a retry stores it once', asy
     { items_answered: 25 },
   ]);
 });
+
+test('a double tap on Keep driving does not reach the repeat button under it', async () => {
+  await endClip(await renderDrive());
+  await pressTestId('exit');
+  await pressText('Keep driving');
+  await pressTestId('repeat');
+  expect(screen.getByText('3 repeats left')).toBeOnTheScreen();
+});

@@ -2,8 +2,8 @@
 
 import { screen } from '@testing-library/react-native';
 
-import { TAP_GUARD_MS } from '../../src/components/session/SessionResult';
 import { RESPONSE_WINDOW_MS } from '../../src/domain/drill';
+import { TAP_GUARD_MS } from '../../src/hooks/useTapGuard';
 import { FEEDBACK_DURATIONS_MS } from '../../src/screens/drill/useDrill';
 import { advanceTime, endClip, pressTestId, pressText, setForeground } from '../support/renderApp';
 import { answerQuestion, getHeardWording, startDrive } from '../support/sessionActions';
@@ -81,6 +81,11 @@ async function replaceInstruction(session) {
   if (!isAborted(session)) await pressTestId('resume');
 }
 
+async function resumeDrill() {
+  await pressTestId('resume');
+  await advanceTime(TAP_GUARD_MS);
+}
+
 async function requestRepeat({ session }, { services }, outcome) {
   await endClip(services);
   session.isFirstPlay = false;
@@ -105,7 +110,7 @@ export async function repeatClip(model, app, outcome) {
   if (session.mode === 'full') return requestRepeat(model, app, outcome);
   if (session.mode === 'drill') {
     await pressTestId('pause');
-    return pressTestId('resume');
+    return resumeDrill();
   }
   await pressTestId('replay');
   await endClip(app.services, outcome);
@@ -133,7 +138,7 @@ export async function visitBackground(model, { services }, hourCount) {
 
   const { session } = model;
   if (session.mode === 'quiz') session.isFirstPlay = false;
-  if (session.mode === 'drill') await pressTestId('resume');
+  if (session.mode === 'drill') await resumeDrill();
   if (session.mode === 'full' && session.isFirstPlay) {
     session.failureCount = 0;
     await replaceInstruction(session);

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { TAP_GUARD_MS } from '../../src/components/session/SessionResult';
 import { getWording } from '../../src/data/content';
+import { TAP_GUARD_MS } from '../../src/hooks/useTapGuard';
 import { advanceTime, endClip, pressElement, pressTestId } from './renderApp';
 
 /** Returns the meaning and the phrase of the last clip that was played. */

@@ -1,5 +1,4 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,21 +6,19 @@ import { getWording } from '../../data/content';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useGoBack } from '../../hooks/useGoBack';
 import type { Session } from '../../hooks/useSession';
-import { spacing } from '../../theme/tokens';
+import { useTapGuard } from '../../hooks/useTapGuard';
 import { Confetti } from '../illustrations/Confetti';
 import { SpotPicture } from '../illustrations/SpotPicture';
 import { PhraseRow } from '../phrase/PhraseRow';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 import { Header } from '../ui/Header';
 import { Screen } from '../ui/Screen';
 import { NoAudioView } from './NoAudioView';
 import { SaveErrorNotice } from './SaveErrorNotice';
 import { getVerdict, ScoreCard } from './ScoreCard';
 import { SectionBreakdown } from './SectionBreakdown';
-
-/** Taps are ignored for this long, so that a double tap on the last answer cannot leave. */
-export const TAP_GUARD_MS = 400;
 
 export function SessionResult({ session }: { session: Session }) {
   return session.answers.length === 0 ? <NoAudioView /> : <ScoredResult session={session} />;
@@ -39,11 +36,7 @@ function ScoredResult({ session }: { session: Session }) {
   const score = t('session.result.correctCount', { value: correctCount, total: totalCount });
   useAnnouncement(`${t(`session.result.${verdict}`)}. ${score}`);
 
-  const [isTapGuardOn, setIsTapGuardOn] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsTapGuardOn(false), TAP_GUARD_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const { guardStyle } = useTapGuard({ isInitiallyOn: true });
 
   function retryMissed() {
     const routeName = mode === 'signals' ? 'SignalQuiz' : 'Quiz';
@@ -54,7 +47,7 @@ function ScoredResult({ session }: { session: Session }) {
 
   const hasMisses = phraseIds.length > 0;
   const footer = (
-    <View style={styles.buttons}>
+    <ButtonRow>
       <Button
         variant={hasMisses ? 'secondary' : 'primary'}
         label={t('common.done')}
@@ -70,11 +63,11 @@ function ScoredResult({ session }: { session: Session }) {
           style={styles.wide}
         />
       )}
-    </View>
+    </ButtonRow>
   );
 
   return (
-    <View style={[styles.fill, isTapGuardOn && styles.inert]}>
+    <View style={[styles.fill, guardStyle]}>
       <Screen header={<Header exit="close" title={t('session.result.title')} />} footer={footer}>
         <ScoreCard attempt={attempt} />
         {session.hasSaveError && <SaveErrorNotice onRetry={session.saveAttempt} />}
@@ -105,7 +98,5 @@ function ScoredResult({ session }: { session: Session }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   wide: { flex: 2 },
-  inert: { pointerEvents: 'none' },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
   trophy: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
 });

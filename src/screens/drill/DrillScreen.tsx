@@ -18,6 +18,7 @@ import { Screen } from '../../components/ui/Screen';
 import { Sheet } from '../../components/ui/Sheet';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useIsCompact } from '../../hooks/useScreenSize';
+import { useTapGuard } from '../../hooks/useTapGuard';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
 import { DrillTimer } from './DrillTimer';
@@ -31,6 +32,12 @@ export function DrillScreen() {
   const { session, isPaused, isWindowOpen, pauseDrill, resumeDrill } = useDrill();
   const { question, itemIndex, questions, status, answer, attempt } = session;
   const [isExitPromptOpen, setIsExitPromptOpen] = useState(false);
+  const { guardStyle, startGuard } = useTapGuard();
+
+  function closePauseSheet() {
+    startGuard();
+    resumeDrill();
+  }
 
   function handleExitPromptChange(isOpen: boolean) {
     setIsExitPromptOpen(isOpen);
@@ -55,7 +62,7 @@ export function DrillScreen() {
   const pauseButtons = (
     <>
       <Button variant="secondary" label={t('drill.quit')} onPress={goBack} />
-      <Button label={t('drill.resume')} onPress={resumeDrill} testID="resume" />
+      <Button label={t('drill.resume')} onPress={closePauseSheet} testID="resume" />
     </>
   );
 
@@ -89,17 +96,19 @@ export function DrillScreen() {
         isClipPlaying={isClipPlaying}
         isCentered
       />
-      <PictureChoices
-        key={itemIndex}
-        question={question}
-        answer={answer}
-        isRevealed={isRevealed}
-        hasCaptions={false}
-        onSelect={(meaningId) => session.submitAnswer(itemIndex, meaningId)}
-      />
+      <View style={guardStyle}>
+        <PictureChoices
+          key={itemIndex}
+          question={question}
+          answer={answer}
+          isRevealed={isRevealed}
+          hasCaptions={false}
+          onSelect={(meaningId) => session.submitAnswer(itemIndex, meaningId)}
+        />
+      </View>
       {/* iOS presents one modal at a time. */}
       {isPaused && !isExitPromptOpen && (
-        <Sheet title={t('drill.pausedTitle')} onClose={resumeDrill} footer={pauseButtons}>
+        <Sheet title={t('drill.pausedTitle')} onClose={closePauseSheet} footer={pauseButtons}>
           <AppText color="secondary">{t('drill.pausedMessage')}</AppText>
         </Sheet>
       )}

@@ -16,7 +16,9 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import type { SectionId } from '../../domain/content';
 import type { Question } from '../../domain/questions';
-import { useIsCompact } from '../../hooks/useScreenSize';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsCompact, useIsLargeText } from '../../hooks/useScreenSize';
+import { useTapGuard } from '../../hooks/useTapGuard';
 import { palette, radius, spacing } from '../../theme/tokens';
 import { RepeatButton } from './RepeatButton';
 import { RouteStepper } from './RouteStepper';
@@ -46,12 +48,15 @@ type Props = { drive: Drive; question: Question };
 
 export function DriveView({ drive, question }: Props) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const isCompact = useIsCompact();
+  const { guardStyle, startGuard } = useTapGuard();
   const { status, itemIndex, questions, attempt } = drive.session;
   const sectionId = question.meaning.collectionId as SectionId;
   const isPaused = status === 'interrupted' || status === 'unplayable';
   const hasScenery =
     status === 'presenting' || (status === 'heard' && (!isCompact || attempt.isPicturesOnly));
+  useAnnouncement(status === 'interrupted' ? t('fullTest.pausedTitle') : null);
 
   const header = (
     <SessionHeader
@@ -63,15 +68,22 @@ export function DriveView({ drive, question }: Props) {
   const footer = isPaused ? (
     <Button label={t('fullTest.resume')} onPress={drive.resumeDrive} testID="resume" />
   ) : (
-    <RepeatButton
-      remainingCount={drive.remainingRepeatCount}
-      isDisabled={!drive.canRepeat}
-      onPress={() => void drive.requestRepeat()}
-    />
+    <View style={guardStyle}>
+      <RepeatButton
+        remainingCount={drive.remainingRepeatCount}
+        isDisabled={!drive.canRepeat}
+        onPress={() => void drive.requestRepeat()}
+      />
+    </View>
   );
 
   return (
-    <Screen header={header} footer={footer} contentStyle={styles.content}>
+    <Screen
+      header={header}
+      footer={footer}
+      scrollKey={isLargeText ? itemIndex : undefined}
+      contentStyle={styles.content}
+    >
       <RouteStepper level={attempt.level} currentSectionId={sectionId} />
       <EnglishAudioBanner heardLanguage={attempt.language} isStatic />
       {hasScenery && (
@@ -105,7 +117,12 @@ export function DriveView({ drive, question }: Props) {
       {status === 'unplayable' && (
         <UnplayableCard question={question} language={attempt.language} />
       )}
-      <ExitGuard messages="fullTest.quit" />
+      <ExitGuard
+        messages="fullTest.quit"
+        onOpenChange={(isOpen) => {
+          if (!isOpen) startGuard();
+        }}
+      />
     </Screen>
   );
 }
