@@ -72,6 +72,7 @@ export function AppText({
   return (
     <Text
       accessibilityLanguage={textLanguage}
+      lineBreakStrategyIOS={textLanguage === 'ko' ? 'hangul-word' : undefined}
       maxFontSizeMultiplier={VARIANTS[variant].maxScale}
       style={[textStyle, style]}
       {...textProps}

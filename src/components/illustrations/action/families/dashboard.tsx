@@ -60,10 +60,12 @@ function drawSignalOff() {
   );
 }
 
-function drawDefroster(name: SymbolName, windowPath: string) {
+/** The symbol is level with its window, since the two symbols alone look alike. */
+function drawDefroster(name: SymbolName, windowPath: string, windowY: number) {
   return (
     <Panel>
-      <Icon x={52} y={60} name={name} size={72} color={colors.amber} />
+      <Icon x={42} y={windowY} name={name} size={60} color={colors.amber} />
+      <Stroke d={`M74 ${windowY}h20m-7-7l7 7-7 7`} color={colors.amber} width={4} />
       <Placed x={123} y={60} scale={2.5}>
         <Car x={0} y={0} />
         <Path d={windowPath} fill={colors.amber} stroke={colors.route} strokeWidth={1.2} />
@@ -98,6 +100,6 @@ export const dashboardScenes: Scenes = {
   vehicle_check_right_signal: () => drawTurnSignal('right'),
   vehicle_check_signal_off: drawSignalOff,
   cancel_turn_signal: drawSignalOff,
-  vehicle_check_front_defroster: () => drawDefroster('car-defrost-front', WINDSHIELD),
-  vehicle_check_rear_defogger: () => drawDefroster('car-defrost-rear', REAR_WINDOW),
+  vehicle_check_front_defroster: () => drawDefroster('car-defrost-front', WINDSHIELD, 44),
+  vehicle_check_rear_defogger: () => drawDefroster('car-defrost-rear', REAR_WINDOW, 82),
 };
