@@ -1,7 +1,7 @@
 import { Asset } from 'expo-asset';
 
 import { ENGLISH_CLIPS } from '../../assets/audio/clips.generated';
-import { getClipPath, type Clip } from '../../src/domain/clip';
+import type { Clip } from '../../src/domain/clip';
 import type { AudioPlayer, PlaybackOutcome } from '../../src/services/audioPlayer';
 import type { FileStore } from '../../src/services/fileStore';
 import { getInstalledClipPath } from '../../src/services/frenchPack/packPaths';
@@ -11,8 +11,8 @@ import { subscribeToAppState } from './browserDevice';
 async function getClipUrl(clip: Clip, fileStore: FileStore): Promise<string | null> {
   if (previewSettings.getState().audioFault === 'missing') return null;
   if (clip.language === 'en') {
-    const loadAsset = ENGLISH_CLIPS[getClipPath(clip)];
-    return loadAsset ? Asset.fromModule(loadAsset()).uri : null;
+    const asset = ENGLISH_CLIPS[clip.phraseId]?.()[clip.voice][clip.speed];
+    return asset ? Asset.fromModule(asset).uri : null;
   }
   const bytes = await fileStore.readBytes(getInstalledClipPath(clip));
   return bytes && URL.createObjectURL(new Blob([bytes], { type: 'audio/mpeg' }));

@@ -7,7 +7,7 @@ import {
 } from 'expo-audio';
 import { File, Paths } from 'expo-file-system';
 
-import { getClipPath, type Clip } from '../domain/clip';
+import type { Clip } from '../domain/clip';
 import type { AudioPlayer, PlaybackOutcome } from '../services/audioPlayer';
 import { getInstalledClipPath } from '../services/frenchPack/packPaths';
 import { isAppInForeground, subscribeToBackground } from './appState';
@@ -35,10 +35,10 @@ function findSource(clip: Clip): AudioSource | undefined {
     const file = new File(Paths.document, getInstalledClipPath(clip));
     return file.exists ? { uri: file.uri } : undefined;
   }
-  // The map has thousands of entries, so it loads on the first play and not at start-up.
+  // The map has hundreds of entries, so it loads on the first play and not at start-up.
   // eslint-disable-next-line @typescript-eslint/no-require-imports
   const clips: typeof import('../../assets/audio/clips.generated') = require('../../assets/audio/clips.generated');
-  return clips.ENGLISH_CLIPS[getClipPath(clip)]?.();
+  return clips.ENGLISH_CLIPS[clip.phraseId]?.()[clip.voice][clip.speed];
 }
 
 /** One clip on one native player. A released player cannot be resumed by the system. */

@@ -23,7 +23,7 @@ jest.mock('expo-file-system', () => ({
 }));
 jest.mock('../../assets/audio/clips.generated', () => {
   mockIsClipMapLoaded = true;
-  return { ENGLISH_CLIPS: { 'stop_1/male_slow.mp3': () => 42 } };
+  return { ENGLISH_CLIPS: { stop_1: () => ({ male: { slow: 42 } }) } };
 });
 
 createExpoAudioPlayer();
