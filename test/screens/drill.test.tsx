@@ -15,11 +15,17 @@ import {
 } from '../support/renderApp';
 import { answerQuestion, getChoice } from '../support/sessionActions';
 
-async function renderDrill() {
+async function tapStart() {
   const services = await renderApp();
   await pressTestId('tab-practise');
   await pressTestId('practise-drill');
   await pressTestId('start-drill');
+  return services;
+}
+
+async function renderDrill() {
+  const services = await tapStart();
+  await advanceTime(TAP_GUARD_MS);
   return services;
 }
 
@@ -143,4 +149,10 @@ test('a double tap on Resume does not reach the card under it', async () => {
   await advanceTime(TAP_GUARD_MS);
   await answerQuestion(services);
   expect(readItems(services)).toHaveLength(1);
+});
+
+test('the second tap of a double tap on Start does not answer', async () => {
+  const services = await tapStart();
+  await answerQuestion(services);
+  expect(readItems(services)).toEqual([]);
 });

@@ -32,7 +32,7 @@ export function DrillScreen() {
   const { session, isPaused, isWindowOpen, pauseDrill, resumeDrill } = useDrill();
   const { question, itemIndex, questions, status, answer, attempt } = session;
   const [isExitPromptOpen, setIsExitPromptOpen] = useState(false);
-  const { guardStyle, startGuard } = useTapGuard();
+  const { guardStyle, startGuard } = useTapGuard({ isInitiallyOn: true });
 
   function closePauseSheet() {
     startGuard();
@@ -84,7 +84,12 @@ export function DrillScreen() {
               variant={isCompact ? 'heading' : 'title'}
               align="center"
             />
-            <MeaningText meaningId={question.meaning.id} color="primary" align="center" />
+            <MeaningText
+              meaningId={question.meaning.id}
+              variant={isCompact ? 'body' : 'heading'}
+              color="primary"
+              align="center"
+            />
           </>
         ) : (
           <DrillTimer key={itemIndex} isClipPlaying={isClipPlaying} isWindowOpen={isWindowOpen} />
