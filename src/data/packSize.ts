@@ -1,2 +1,2 @@
 /** The size shown before the manifest is known. A test keeps it within 10% of packs/fr/. */
-export const ESTIMATED_PACK_BYTES = 38_000_000;
+export const ESTIMATED_PACK_BYTES = 37_000_000;
