@@ -10,7 +10,8 @@ export default defineConfig<Options>({
   expect: { timeout: 30_000 },
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  // One more than CI's cores, because a journey spends much of its time waiting for clips.
+  workers: 3,
   reporter: 'list',
   use: {
     launchOptions: getLaunchOptions(),

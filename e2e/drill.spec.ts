@@ -8,7 +8,7 @@ import { RESPONSE_WINDOW_MS } from '../src/domain/drill';
 import {
   expectAnnouncement,
   expectFocusedHeading,
-  getText,
+  getItemCount,
   playClip,
   resumeTimers,
   suspendTimers,
@@ -19,7 +19,7 @@ import {
 import { expect, PLAYBACK_RATE, test } from './support/fixtures';
 
 test(
-  'a drill pauses, counts a timeout as a miss and advances by itself',
+  'a drill pauses, resumes and shows a verdict',
   { tag: '@large-text' },
   async ({ page, launchApp, audit }) => {
     await launchApp({ settings: { playbackRate: SUSPENDED_PLAYBACK_RATE } });
@@ -34,7 +34,6 @@ test(
     await audit('drill-listening');
     // Focus would make a screen reader speak over the clip.
     await expect(page.getByRole('heading', { name: 'Tap the action' })).not.toBeFocused();
-    const itemCount = Number((await getText(page, /^1 \/ \d+$/).innerText()).split('/')[1]);
     await tapControls(page, 'pause');
     await audit('drill-paused');
 
@@ -43,23 +42,33 @@ test(
     await updateSettings(page, { playbackRate: PLAYBACK_RATE });
     await playClip(page, getControl(page, 'resume'));
     await expectFocusedHeading(page, 'Tap the action');
+    await audit('drill-window');
     await answerQuestion(page, false);
     await expectFocusedHeading(page, 'Not quite');
     await audit('drill-incorrect');
-
-    // The feedback timers run; the response window stays open however slow the machine is.
-    await suspendTimers(page, RESPONSE_WINDOW_MS);
-    for (let position = 2; position < itemCount; position += 1) {
-      await waitForQuestion(page, position);
-      await waitForClipEnd(page);
-      await answerQuestion(page);
-    }
-
-    await waitForQuestion(page, itemCount);
-    await resumeTimers(page);
-    await expectAnnouncement(page, `${itemCount - 2} of ${itemCount} correct`);
-    await audit('drill-result');
-    await tapControls(page, 'done');
-    await expect(getControl(page, 'practise-drill')).toBeVisible();
   },
 );
+
+test('a drill advances by itself, and counts a timeout as a miss', async ({
+  page,
+  launchApp,
+  audit,
+}) => {
+  await launchApp();
+  // The feedback timers run; the response window stays open however slow the machine is.
+  await suspendTimers(page, RESPONSE_WINDOW_MS);
+  await tapControls(page, 'tab-practise', 'practise-drill', 'start-drill');
+  const itemCount = await getItemCount(page);
+  for (let position = 1; position < itemCount; position += 1) {
+    await waitForQuestion(page, position);
+    await waitForClipEnd(page);
+    await answerQuestion(page);
+  }
+
+  await waitForQuestion(page, itemCount);
+  await resumeTimers(page);
+  await expectAnnouncement(page, `${itemCount - 1} of ${itemCount} correct`);
+  await audit('drill-result');
+  await tapControls(page, 'done');
+  await expect(getControl(page, 'practise-drill')).toBeVisible();
+});

@@ -92,13 +92,11 @@ test.describe('Learn', { tag: '@large-text' }, () => {
     await audit('speak-passed');
 
     await updateSettings(page, { speechBehavior: 'denied' });
-    await tapControls(page, 'microphone');
     await expect(getControl(page, 'open-settings')).toBeVisible();
     await expectAnnouncement(page, 'The microphone is off');
     await audit('speak-denied');
 
     await updateSettings(page, { speechBehavior: 'unavailable' });
-    await tapControls(page, 'next-phrase');
     await expect(getText(page, /^On-device speech recognition is not available/)).toBeVisible();
     await audit('speak-unavailable');
   });

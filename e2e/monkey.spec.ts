@@ -2,14 +2,13 @@ import type { PreviewSettings } from '../dev/previewSettings';
 import type { AppSetup } from '../scripts/automation/previewPage';
 import { createSeededRandom } from '../scripts/content/seededRandom';
 import type { RandomSource } from '../src/domain/random';
-import { expect, test } from './support/fixtures';
+import { expect, SEED, test } from './support/fixtures';
 import { performTaps, stepTowardsHome, type RandomTap } from './support/randomTaps';
 
 const ROUND_COUNT = 5;
 const TAPS_PER_ROUND = 100;
 const SETTING_CHANGE_PROBABILITY = 0.05;
 const MAX_PLAYBACK_RATE = 16;
-const BASE_SEED = Number(process.env.MONKEY_SEED ?? 1);
 
 const SETUPS: Record<string, AppSetup> = {
   'a fresh install': { profile: null },
@@ -52,14 +51,14 @@ function createTap(random: RandomSource): RandomTap {
 
 test.use({ reducedMotion: 'no-preference' });
 
-// The seed fixes the taps, but not the questions or the timing, so runs of one seed can diverge.
+// The seed fixes the taps but not the timing, so runs of one seed can diverge.
 Object.entries(SETUPS).forEach(([description, setup], index) => {
   test(`${ROUND_COUNT * TAPS_PER_ROUND} random taps from ${description} cause no error or dead end`, async ({
     page,
     launchApp,
     pageErrors,
   }) => {
-    const random = createSeededRandom(BASE_SEED + index);
+    const random = createSeededRandom(SEED + index);
     const routeNames = new Set<string>();
     await launchApp({ ...setup, settings: { isOffline: true, playbackRate: MAX_PLAYBACK_RATE } });
 

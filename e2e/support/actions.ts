@@ -51,10 +51,14 @@ export async function waitForQuestion(page: Page, position: number): Promise<voi
   await expect(getText(page, new RegExp(`^${position} / \\d+$`))).toBeVisible();
 }
 
+export async function getItemCount(page: Page): Promise<number> {
+  const counter = await getText(page, /^\d+ \/ \d+$/).innerText();
+  return Number(counter.split('/')[1]);
+}
+
 /** Answers the quiz correctly from question `firstPosition` to the result. */
 export async function finishQuiz(page: Page, firstPosition: number): Promise<void> {
-  const counter = await getText(page, /^\d+ \/ \d+$/).innerText();
-  const itemCount = Number(counter.split('/')[1]);
+  const itemCount = await getItemCount(page);
   for (let position = firstPosition; position <= itemCount; position += 1) {
     await waitForQuestion(page, position);
     await answerQuestion(page);

@@ -4,9 +4,11 @@ import { startPackServer, type PackServer } from '../../dev/packServer';
 import { openApp, type AppSetup } from '../../scripts/automation/previewPage';
 import { startPreviewServer } from '../../scripts/automation/previewServer';
 import { auditScreen } from './audit';
-import { installPageProbes } from './pageProbes';
+import { installPageProbes, seedMathRandom } from './pageProbes';
 
 export const PLAYBACK_RATE = 4;
+/** A positive integer. `E2E_SEED` selects other questions and other random taps. */
+export const SEED = Number(process.env.E2E_SEED ?? 1);
 
 /** The app's clock starts at noon on 10 March 2027 in Toronto, whatever the real date. */
 const START_TIMESTAMP = Date.parse('2027-03-10T12:00:00-05:00');
@@ -82,6 +84,7 @@ export const test = base.extend<Options & Fixtures, { previewUrl: string }>({
 
   async launchApp({ page, previewUrl, packServer, fontScale }, provide) {
     await page.addInitScript(installPageProbes);
+    await page.addInitScript(seedMathRandom, SEED);
     const url = new URL(previewUrl);
     url.searchParams.set('manifestUrl', packServer.manifestUrl);
     await provide((setup = {}) => {

@@ -19,6 +19,13 @@ declare global {
   }
 }
 
+/** Replaces `Math.random` with a Lehmer generator, so that a journey gets the same questions. */
+export function seedMathRandom(seed: number): void {
+  const MODULUS = 2 ** 31 - 1;
+  let state = seed;
+  Math.random = () => (state = (state * 48271) % MODULUS) / MODULUS;
+}
+
 export function installPageProbes(): void {
   const CONTROL_SELECTOR =
     'button, input, a[href], [role=button], [role=radio], [role=switch], [role=tab], [role=checkbox]';

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { CountdownCircleTimer, type ColorFormat } from 'react-native-countdown-circle-timer';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { Waveform } from '../../components/session/Waveform';
 import { AppText } from '../../components/ui/AppText';
@@ -13,12 +14,15 @@ type Props = { isClipPlaying: boolean; isWindowOpen: boolean };
 export function DrillTimer({ isClipPlaying, isWindowOpen }: Props) {
   const theme = useTheme();
   const isCompact = useIsCompact();
+  const isMotionReduced = useReducedMotion();
   return (
     <View aria-hidden>
       <CountdownCircleTimer
         isPlaying={isWindowOpen}
         duration={RESPONSE_WINDOW_MS / 1000}
-        size={isCompact ? 124 : 168}
+        // With reduced motion the ring steps once a second; 0 updates it on every frame.
+        updateInterval={isMotionReduced ? 1 : 0}
+        size={isCompact ? 124 : 200}
         strokeWidth={11}
         rotation="counterclockwise"
         colors={theme.primary.fill as ColorFormat}
