@@ -64,13 +64,15 @@ export const TAB_SCENES: Scene[] = [
   },
   {
     name: 'learn',
-    setup: getSetupWithProgress(10),
+    setup: { attemptCount: 6, profile: { testLevel: 'G' } },
     steps: [
       tap('tab-learn'),
       capture('overview', 2),
       typeText('search', 'left'),
       waitFor(/^result-/),
       capture('search-results'),
+      typeText('search', '401'),
+      capture('search-number'),
       tap('clear-search', 'section-turns'),
       capture('section'),
       tapFirst(/^phrase-/),

@@ -52,6 +52,9 @@ export function DrillIntroScreen() {
 
 const useStyles = createThemedStyles((theme) => ({
   examples: {
+    flexGrow: 1,
+    maxHeight: 400,
+    alignContent: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
