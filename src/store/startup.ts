@@ -22,7 +22,10 @@ export async function startApp(
   try {
     const profile = await readProfile(services);
     language = profile.interfaceLanguage;
-    await loadFonts(profile.onboarded ? [language, profile.meaningLanguage] : [language]);
+    // Without its fonts the app is still usable, in the system font.
+    await loadFonts(profile.onboarded ? [language, profile.meaningLanguage] : [language]).catch(
+      (error: unknown) => services.crashReporter.reportError(error),
+    );
 
     failure = 'unreadableDatabase';
     if (shouldEraseDatabase) services.databaseFile.delete();

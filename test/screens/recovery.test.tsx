@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { migrateDatabase } from '../../src/db/migrations';
 import { PROFILE_KEY } from '../../src/store/profileStore';
+import * as fonts from '../../src/theme/fonts';
 import { pressTestId, pressText, readRows, renderApp } from '../support/renderApp';
 
 function writeNewerDatabase({ databaseFile }) {
@@ -86,4 +87,12 @@ test('a rendering error is reported, and the recovery screen restarts the app', 
   await pressText('Restart ClearTurn');
   expect(screen.getByTestId('quick-quiz')).toBeOnTheScreen();
   consoleError.mockRestore();
+});
+
+test('a font that does not load is reported, and the app still starts', async () => {
+  const error = new Error('Font registration failed');
+  jest.spyOn(fonts, 'loadFonts').mockRejectedValueOnce(error);
+  const { crashReporter } = await renderApp();
+  expect(screen.getByTestId('quick-quiz')).toBeOnTheScreen();
+  expect(crashReporter.reportError).toHaveBeenCalledWith(error);
 });
