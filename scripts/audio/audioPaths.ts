@@ -1,12 +1,11 @@
 import path from 'node:path';
 
 import type { TestLanguage } from '../../src/domain/languages';
-
-const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
+import { CLIP_DIRECTORIES, PROJECT_DIRECTORY } from '../projectPaths';
 
 export const AUDIO_DIRECTORIES: Record<TestLanguage, string> = {
-  en: path.join(PROJECT_DIRECTORY, 'assets/audio'),
-  fr: path.join(PROJECT_DIRECTORY, 'packs/fr'),
+  en: path.join(PROJECT_DIRECTORY, CLIP_DIRECTORIES.en),
+  fr: path.join(PROJECT_DIRECTORY, CLIP_DIRECTORIES.fr),
 };
 
 export const CLIP_MAP_PATH = path.join(AUDIO_DIRECTORIES.en, 'clips.generated.ts');

@@ -5,9 +5,10 @@ import { getClipPath, SPEEDS, type Voice, VOICES } from '../../src/domain/clip';
 import type { Phrase } from '../../src/domain/content';
 import type { TestLanguage } from '../../src/domain/languages';
 import { readMeanings } from '../content/readMeanings';
+import { runScript } from '../runScript';
 import { AUDIO_DIRECTORIES, CLIP_MAP_PATH } from './audioPaths';
 import { removeOrphanedClips, renderClipMap } from './clipFiles';
-import { type AudioOptions, parseAudioOptions, reportFailure } from './commandLine';
+import { type AudioOptions, parseAudioOptions } from './commandLine';
 import { encodeClips } from './encodeClips';
 import {
   computePhraseHash,
@@ -91,4 +92,4 @@ async function buildAudio() {
   for (const language of options.languages) await buildLanguage(language, phraseIds, options);
 }
 
-buildAudio().catch(reportFailure);
+void runScript(buildAudio);

@@ -4,6 +4,7 @@ import { getClipPath, SPEEDS, VOICES } from '../../src/domain/clip';
 import { getPlainText, type Phrase } from '../../src/domain/content';
 import type { TestLanguage } from '../../src/domain/languages';
 import { readMeanings } from '../content/readMeanings';
+import { runScript } from '../runScript';
 import { AUDIO_DIRECTORIES } from './audioPaths';
 import {
   computeErrorRates,
@@ -12,7 +13,7 @@ import {
   getClipName,
   scoreClips,
 } from './clipFaults';
-import { parseAudioOptions, reportFailure } from './commandLine';
+import { parseAudioOptions } from './commandLine';
 import { type ClipFile, measureClips, type MeasuredClip } from './measureClips';
 import { assertToolsInstalled } from './runTool';
 
@@ -60,4 +61,4 @@ async function checkAudio() {
   console.log(`${clips.length} clips passed.`);
 }
 
-checkAudio().catch(reportFailure);
+void runScript(checkAudio);

@@ -46,8 +46,3 @@ export function parseAudioOptions(args: string[], allPhrases: Phrase[]): AudioOp
     picoDirectory: values['pico-directory'],
   };
 }
-
-export function reportFailure(error: unknown): void {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-}

@@ -3,8 +3,7 @@ import path from 'node:path';
 
 import type { Translation } from '../../src/domain/content';
 import type { Language, MeaningLanguage } from '../../src/domain/languages';
-
-export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
+import { PROJECT_DIRECTORY } from '../projectPaths';
 
 export type Translations = Record<string, Translation>;
 

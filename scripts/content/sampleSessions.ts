@@ -7,6 +7,7 @@ import { LEVELS } from '../../src/domain/content';
 import { generateFullTest } from '../../src/domain/fullTest';
 import type { QuestionSource } from '../../src/domain/questions';
 import { generateQuiz, QUICK_QUIZ_LENGTH } from '../../src/domain/quiz';
+import { runScript } from '../runScript';
 import { createSeededRandom } from './seededRandom';
 
 function createIntegerSchema(optionName: string) {
@@ -50,9 +51,4 @@ function printSessions(): void {
   }
 }
 
-try {
-  printSessions();
-} catch (error) {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-}
+void runScript(printSessions);

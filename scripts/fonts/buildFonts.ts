@@ -6,6 +6,7 @@ import subsetFont from 'subset-font';
 
 import { LANGUAGE_DETAILS, type Language } from '../../src/domain/languages';
 import { getTypeface } from '../../src/theme/typefaces';
+import { runScript } from '../runScript';
 import { createArabicFont } from './arabicFont';
 import { extractFace } from './extractFace';
 import {
@@ -59,7 +60,4 @@ async function buildFonts(): Promise<void> {
   }
 }
 
-buildFonts().catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-});
+void runScript(buildFonts);

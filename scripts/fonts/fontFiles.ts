@@ -5,7 +5,7 @@ import { create, type Font } from 'fontkit';
 
 import type { Language } from '../../src/domain/languages';
 import { getTypeface } from '../../src/theme/typefaces';
-import { PROJECT_DIRECTORY } from '../content/readLanguage';
+import { PROJECT_DIRECTORY } from '../projectPaths';
 
 export const SUBSET_LANGUAGES: readonly Language[] = ['zh', 'yue', 'ko'];
 

@@ -5,8 +5,9 @@ import { Resvg } from '@resvg/resvg-js';
 
 import { LOGO_GEOMETRY } from '../../src/components/illustrations/logoGeometry';
 import { palette } from '../../src/theme/tokens';
+import { PROJECT_DIRECTORY } from '../projectPaths';
 
-const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../assets/icons');
+const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'assets/icons');
 /** Android shows only the central 72 dp of a 108 dp adaptive layer. */
 const ADAPTIVE_SCALE = 72 / 108;
 const { canvasSize, cornerRadius, arrowPath, arrowStrokeWidth } = LOGO_GEOMETRY;

@@ -1,11 +1,11 @@
 import { join } from 'node:path';
 
+import { PROJECT_DIRECTORY } from '../projectPaths';
+import { runScript } from '../runScript';
 import { findBundleViolations, formatMegabytes } from './bundleChecks';
 import { findAndroidViolations, findIosViolations, mergePermissions } from './projectChecks';
 import { readBundles } from './readBundles';
 import { generateNativeProjects, readLibraryManifests } from './readNativeProjects';
-
-const PROJECT_DIRECTORY = join(__dirname, '../..');
 
 async function checkNativeBuild(): Promise<void> {
   const bundles = readBundles(join(PROJECT_DIRECTORY, 'dist/native'));
@@ -30,7 +30,4 @@ async function checkNativeBuild(): Promise<void> {
   console.log('Native build checks passed.');
 }
 
-checkNativeBuild().catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-});
+void runScript(checkNativeBuild);

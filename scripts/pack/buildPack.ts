@@ -1,11 +1,13 @@
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { PROJECT_DIRECTORY } from '../projectPaths';
+import { runScript } from '../runScript';
 import { createFrenchPack } from './createFrenchPack';
 
-const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../dist/pack');
+const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dist/pack');
 
-try {
+function buildPack(): void {
   const { manifest, files } = createFrenchPack();
   rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
@@ -15,7 +17,6 @@ try {
     `Wrote version ${manifest.version} to ${OUTPUT_DIRECTORY}: ` +
       `${manifest.parts.length} parts, ${manifest.sizeBytes} bytes.`,
   );
-} catch (error) {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
 }
+
+void runScript(buildPack);

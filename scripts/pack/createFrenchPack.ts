@@ -1,11 +1,8 @@
-import path from 'node:path';
-
 import { CONTENT_VERSION, getAllPhraseIds } from '../../src/data/content';
+import { AUDIO_DIRECTORIES } from '../audio/audioPaths';
 import { createPack, type Pack } from './createPack';
 import { readClips } from './readClips';
 
-const SOURCE_DIRECTORY = path.resolve(__dirname, '../../packs/fr');
-
 export function createFrenchPack(): Pack {
-  return createPack(CONTENT_VERSION, readClips(SOURCE_DIRECTORY, getAllPhraseIds()));
+  return createPack(CONTENT_VERSION, readClips(AUDIO_DIRECTORIES.fr, getAllPhraseIds()));
 }

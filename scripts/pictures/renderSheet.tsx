@@ -8,6 +8,7 @@ import { build } from 'esbuild';
 import { darkTheme } from '../../src/theme/tokens';
 import { getLaunchOptions } from '../automation/chromium';
 import { readMeanings } from '../content/readMeanings';
+import { runScript } from '../runScript';
 import { buildPictureGroups } from './pictureGroups';
 
 const OUTPUT_DIRECTORY = 'dist/pictures';
@@ -57,4 +58,4 @@ async function renderSheets(): Promise<void> {
   }
 }
 
-void renderSheets();
+void runScript(renderSheets);

@@ -12,6 +12,7 @@ import type { Language } from '../../src/domain/languages';
 import { getLaunchOptions } from '../automation/chromium';
 import { openApp, PHONE_VIEWPORTS } from '../automation/previewPage';
 import { startPreviewServer } from '../automation/previewServer';
+import { runScript } from '../runScript';
 import { captureState, OUTPUT_DIRECTORY, type Screenshot, type Variants } from './captureState';
 import { renderContactSheet } from './contactSheet';
 import { parseOptions } from './options';
@@ -95,7 +96,5 @@ async function captureScreenshots(): Promise<void> {
   console.log(`${screenshots.length} screenshots: ${sheetPath}`);
 }
 
-captureScreenshots().catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exit(1);
-});
+// After a failure, the open server and browser would keep the process alive.
+void runScript(captureScreenshots).then(() => process.exit());

@@ -10,8 +10,8 @@ import {
   checkUniquePhraseTexts,
 } from '../../scripts/content/checks/phrases';
 import { checkSchema } from '../../scripts/content/checks/schema';
-import { PROJECT_DIRECTORY } from '../../scripts/content/readLanguage';
 import { readMeanings } from '../../scripts/content/readMeanings';
+import { PROJECT_DIRECTORY } from '../../scripts/projectPaths';
 import { TEST_LANGUAGES } from '../../src/domain/languages';
 import { formatFaults } from './fixtures';
 

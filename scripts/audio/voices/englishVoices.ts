@@ -12,14 +12,14 @@ async function synthesizeFemale(utterances: Utterance[], workDirectory: string):
   const { voiceName, rate, durationScale, minPauseMs, gainDb } = FESTIVAL_SETTINGS;
   const texts = [...new Set(utterances.map(({ text }) => text))];
   const getLabelPath = (text: string) => path.join(workDirectory, `${texts.indexOf(text)}.lab`);
-  const quote = JSON.stringify;
+  const quoteString = JSON.stringify;
 
   const script = [
     `(voice_${voiceName})`,
     `(set! hts_engine_params (append hts_engine_params '(("-r" ${rate}))))`,
     ...texts.map(
       (text) =>
-        `(hts_dump_feats (SynthText ${quote(text)}) hts_feats_list ${quote(getLabelPath(text))})`,
+        `(hts_dump_feats (SynthText ${quoteString(text)}) hts_feats_list ${quoteString(getLabelPath(text))})`,
     ),
     '(format t "%s" (cadr (assoc_string "-m" hts_engine_params)))',
   ];

@@ -15,7 +15,7 @@ export type PicoEngine = (markup: string) => Buffer;
 function synthesizePcm(pico: PicoModule, markup: string): Buffer {
   const allocations: number[] = [];
 
-  function allocate(sizeBytes: number): number {
+  function allocateBytes(sizeBytes: number): number {
     const pointer = pico._malloc(sizeBytes);
     pico.HEAPU8.fill(0, pointer, pointer + sizeBytes);
     allocations.push(pointer);
@@ -24,7 +24,7 @@ function synthesizePcm(pico: PicoModule, markup: string): Buffer {
 
   function allocateString(text: string): number {
     const bytes = Buffer.from(text);
-    const pointer = allocate(bytes.length + 1);
+    const pointer = allocateBytes(bytes.length + 1);
     pico.HEAPU8.set(bytes, pointer);
     return pointer;
   }
@@ -39,32 +39,40 @@ function synthesizePcm(pico: PicoModule, markup: string): Buffer {
 
   /** Calls a function whose last parameter receives a handle. */
   function createHandle(name: string, ...args: number[]): number {
-    const pointer = allocate(4);
+    const pointer = allocateBytes(4);
     callPico(name, ...args, pointer);
     return pico.getValue(pointer, 'i32');
   }
 
   /** Calls a function whose last parameter points to the handle to release. */
   function releaseHandle(name: string, system: number, handle: number): void {
-    const pointer = allocate(4);
+    const pointer = allocateBytes(4);
     pico.setValue(pointer, handle, 'i32');
     callPico(name, system, pointer);
   }
 
-  const system = createHandle('initialize', allocate(SYSTEM_MEMORY_BYTES), SYSTEM_MEMORY_BYTES);
+  const system = createHandle(
+    'initialize',
+    allocateBytes(SYSTEM_MEMORY_BYTES),
+    SYSTEM_MEMORY_BYTES,
+  );
   const voiceName = allocateString('French');
   callPico('createVoiceDefinition', system, voiceName);
   const resources = RESOURCE_FILE_NAMES.map((fileName) =>
     createHandle('loadResource', system, allocateString(fileName)),
   );
   for (const resource of resources) {
-    const resourceName = allocate(BUFFER_BYTES);
+    const resourceName = allocateBytes(BUFFER_BYTES);
     callPico('getResourceName', system, resource, resourceName);
     callPico('addResourceToVoiceDefinition', system, voiceName, resourceName);
   }
   const engine = createHandle('newEngine', system, voiceName);
 
-  const [buffer, byteCount, dataType] = [allocate(BUFFER_BYTES), allocate(2), allocate(2)];
+  const [buffer, byteCount, dataType] = [
+    allocateBytes(BUFFER_BYTES),
+    allocateBytes(2),
+    allocateBytes(2),
+  ];
   const chunks: Buffer[] = [];
   let textPointer = allocateString(markup);
   // The terminating NUL makes Pico flush its last sentence.

@@ -1,9 +1,8 @@
 import { getPhraseClipPaths } from '../../../src/domain/clip';
 import { getMarkedText, type Meaning } from '../../../src/domain/content';
 import { TEST_LANGUAGES, type TestLanguage } from '../../../src/domain/languages';
+import { CLIP_DIRECTORIES } from '../../projectPaths';
 import { findDuplicates, getPhraseFile, normalizeText, type Fault } from './fault';
-
-const CLIP_DIRECTORIES: Record<TestLanguage, string> = { en: 'assets/audio', fr: 'packs/fr' };
 
 // One or more non-empty [keywords], balanced and not nested.
 const MARKED_TEXT_PATTERN = /^[^[\]]*(\[[^[\]]+\][^[\]]*)+$/;
