@@ -1,7 +1,8 @@
 import { getClipPath, SPEEDS, VOICES } from '../../src/domain/clip';
+import { countWordErrors } from '../../src/domain/wordDistance';
 import type { MeasuredClip } from './measureClips';
 import { ENCODING_SETTINGS } from './settings';
-import { countWordErrors, hasSwappedDirection, normalizeWords } from './wordErrors';
+import { hasSwappedDirection, normalizeWords } from './wordErrors';
 
 const MAX_NORMAL_SPEED_ERROR_RATE = 0.12;
 // The added silence lowers the reading of a one-word clip by more than 2 LU.

@@ -1,5 +1,4 @@
-import { distance } from 'fastest-levenshtein';
-
+import { countWordErrors } from '../../src/domain/wordDistance';
 import { replaceWords } from './replaceWords';
 
 /** Spellings of the same words. */
@@ -54,15 +53,6 @@ export function normalizeWords(text: string): string[] {
   const respelledText = replaceWords(text.toLowerCase(), SPELLING_VARIANTS);
   const words = replaceWords(respelledText, HOMOPHONES).replace(/'s\b/g, 's');
   return words.match(/[\p{L}\d']+/gu) ?? [];
-}
-
-/** Returns the minimum number of word substitutions, insertions and deletions. */
-export function countWordErrors(expectedWords: string[], actualWords: string[]): number {
-  // The library compares strings, so each distinct word becomes one character.
-  const vocabulary = [...expectedWords, ...actualWords];
-  const encodeWords = (words: string[]) =>
-    String.fromCharCode(...words.map((word) => vocabulary.indexOf(word)));
-  return distance(encodeWords(expectedWords), encodeWords(actualWords));
 }
 
 /** True if "left" replaced "right" or the reverse. A direction that is only lost or added is not. */

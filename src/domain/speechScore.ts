@@ -1,12 +1,12 @@
 import { diffArrays } from 'diff/lib/diff/array.js';
-import { distance } from 'fastest-levenshtein';
 
 import type { TestLanguage } from './languages';
 import { normalizeTranscript, splitWords } from './speechNormalization';
+import { countWordErrors } from './wordDistance';
 
-export const SPEECH_PASS_SCORE = 0.8;
+const SPEECH_PASS_SCORE = 0.8;
 
-export type ScoredWord = { text: string; isHeard: boolean };
+type ScoredWord = { text: string; isHeard: boolean };
 
 export type SpeechScore = {
   /** `1 - wordEditDistance / expectedWordCount`, floored at 0. */
@@ -27,13 +27,6 @@ const NEGATION_PATTERNS: Record<TestLanguage, RegExp> = {
   en: /^(not|cannot|(do|does|did|is|are|was|were|have|has|ca|could|wo|would|should)nt)$/,
   fr: /^pas$/,
 };
-
-function getWordDistance(expectedWords: string[], heardWords: string[]): number {
-  // `distance` compares characters: each expected word gets its own, all other words share one.
-  const encodeWords = (words: string[]) =>
-    words.map((word) => String.fromCharCode(expectedWords.indexOf(word) + 1)).join('');
-  return distance(encodeWords(expectedWords), encodeWords(heardWords));
-}
 
 function hasSameSides(expectedSides: string[], heardSides: string[]): boolean {
   // Equal counts are compared in order, so that swapping left and right is a mismatch too.
@@ -83,7 +76,7 @@ export function scoreSpeech(
 ): SpeechScore {
   const expectedWords = splitWords(expectedText);
   const heardWords = normalizeTranscript(transcript, expectedWords, language);
-  const matchCount = expectedWords.length - getWordDistance(expectedWords, heardWords);
+  const matchCount = expectedWords.length - countWordErrors(expectedWords, heardWords);
   // A single division is correctly rounded, so 4 of 5 and 12 of 15 both equal 0.8 exactly.
   const score = matchCount > 0 ? matchCount / expectedWords.length : 0;
   const mismatch = findMismatch(expectedWords, heardWords, language);

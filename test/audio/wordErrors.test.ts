@@ -1,8 +1,5 @@
-import {
-  countWordErrors,
-  hasSwappedDirection,
-  normalizeWords,
-} from '../../scripts/audio/wordErrors';
+import { hasSwappedDirection, normalizeWords } from '../../scripts/audio/wordErrors';
+import { countWordErrors } from '../../src/domain/wordDistance';
 
 describe('countWordErrors', () => {
   it.each([
