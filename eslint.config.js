@@ -25,7 +25,7 @@ const restrictedImports = [
   {
     name: 'react-native',
     importNames: ['Text', 'Alert'],
-    message: 'Use AppText or Dialog from components/ui.',
+    message: 'Use AppText or ConfirmSheet from components/ui.',
   },
 ];
 

@@ -3,7 +3,7 @@ import { writeDemoProgress } from './demoProgress';
 import { previewSettings, type PreviewSettings } from './previewSettings';
 import type { BrowserDatabaseFile } from './standIns/browserDatabaseFile';
 
-export type PreviewApi = ReturnType<typeof createPreviewApi>;
+type PreviewApi = ReturnType<typeof createPreviewApi>;
 
 declare global {
   interface Window {

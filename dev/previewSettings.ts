@@ -28,7 +28,7 @@ const DEFAULT_SETTINGS = {
 
 export type PreviewSettings = typeof DEFAULT_SETTINGS;
 
-export const PREVIEW_SETTINGS_KEY = 'previewSettings';
+const PREVIEW_SETTINGS_KEY = 'previewSettings';
 
 /** What the stand-ins simulate. The controls beside the preview and the scripts change it. */
 export const previewSettings = createStore<PreviewSettings>()(

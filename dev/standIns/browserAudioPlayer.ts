@@ -26,36 +26,36 @@ export function createBrowserAudioPlayer(fileStore: FileStore): AudioPlayer {
     if (!isForeground) endPlayback?.('interrupted');
   });
 
-  function play(clip: Clip): Promise<PlaybackOutcome> {
+  function playClip(clip: Clip): Promise<PlaybackOutcome> {
     endPlayback?.('stopped');
     performance.mark('clip-requested', { detail: clip });
     const audio = new Audio();
 
     return new Promise((resolve) => {
-      const end = (outcome: PlaybackOutcome) => {
-        if (endPlayback !== end) return;
+      const settlePlayback = (outcome: PlaybackOutcome) => {
+        if (endPlayback !== settlePlayback) return;
         endPlayback = null;
         audio.pause();
         URL.revokeObjectURL(audio.src);
         performance.mark('clip-ended', { detail: { ...clip, outcome } });
         resolve(outcome);
       };
-      endPlayback = end;
+      endPlayback = settlePlayback;
       audio.onplaying = () => performance.mark('clip-started', { detail: clip });
-      audio.onended = () => end('finished');
-      audio.onerror = () => end('failed');
+      audio.onended = () => settlePlayback('finished');
+      audio.onerror = () => settlePlayback('failed');
 
       getClipUrl(clip, fileStore)
         .then((url) => {
-          if (endPlayback !== end) return;
-          if (url === null) return end('failed');
+          if (endPlayback !== settlePlayback) return;
+          if (url === null) return settlePlayback('failed');
           audio.src = url;
           audio.playbackRate = previewSettings.getState().playbackRate;
           return audio.play();
         })
-        .catch(() => end('failed'));
+        .catch(() => settlePlayback('failed'));
     });
   }
 
-  return { play, stop: () => endPlayback?.('stopped') };
+  return { play: playClip, stop: () => endPlayback?.('stopped') };
 }

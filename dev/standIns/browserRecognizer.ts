@@ -7,7 +7,7 @@ import { previewSettings } from '../previewSettings';
 
 const SPEAKING_DURATION_MS = 1500;
 
-/** Hears the transcript that is typed in the preview's controls. */
+/** Returns the transcript that is typed in the preview's controls. */
 export function createBrowserRecognizer(): Recognizer {
   const getBehavior = () => previewSettings.getState().speechBehavior;
   let settle: ((result: RecognitionResult) => void) | undefined;

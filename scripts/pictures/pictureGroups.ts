@@ -1,6 +1,6 @@
 import type { Meaning } from '../../src/domain/content';
 
-export type Picture = { illustrationId: string; sourceText: string };
+type Picture = { illustrationId: string; sourceText: string };
 export type PictureGroup = { collectionId: string; choiceGroupId: string; pictures: Picture[] };
 
 /** Groups the pictured instructions by choice group, in content order. */

@@ -26,10 +26,10 @@ export const SPEECH_TOPICS = [
   'during_drive',
   'result',
 ] as const;
-export type SpeechTopic = (typeof SPEECH_TOPICS)[number];
+type SpeechTopic = (typeof SPEECH_TOPICS)[number];
 
 export const SIGNAL_TYPES = ['in_car', 'vehicle_check', 'driver_arm'] as const;
-export type SignalType = (typeof SIGNAL_TYPES)[number];
+type SignalType = (typeof SIGNAL_TYPES)[number];
 
 /** One wording of a meaning. `[Brackets]` in the texts mark keywords. */
 export type Phrase = { id: string; textEn: string; textFr: string };

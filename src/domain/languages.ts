@@ -70,9 +70,8 @@ export function getDirection(language: Language): Direction {
 function findLanguageForTag(languageTag: string): Language | undefined {
   const [code, ...subtags] = languageTag.toLowerCase().split(/[-_]/);
   if (code === 'fil') return 'tl';
-  if (code === 'zh' && !subtags.includes('hans') && subtags.some((s) => s === 'hk' || s === 'mo')) {
-    return 'yue';
-  }
+  const isCantoneseRegion = subtags.includes('hk') || subtags.includes('mo');
+  if (code === 'zh' && isCantoneseRegion && !subtags.includes('hans')) return 'yue';
   return INTERFACE_LANGUAGES.find((language) => language === code);
 }
 

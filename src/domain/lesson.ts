@@ -27,7 +27,7 @@ export function planLesson(
   unplayablePhraseIds: readonly string[] = [],
 ): Lesson {
   const getProgress = (phrase: Phrase) => progressMap.get(phrase.id) ?? INITIAL_PROGRESS;
-  const isMet = (phrase: Phrase) =>
+  const isIntroduced = (phrase: Phrase) =>
     getProgress(phrase).seenCount > 0 || getProgress(phrase).isKnown;
   const sortByLastSeen = (wordings: Wording[]) =>
     wordings.sort(
@@ -38,10 +38,10 @@ export function planLesson(
   const wordings = getWordings(sortEssentialsFirst(instructions)).filter(
     ({ phrase }) => !unplayablePhraseIds.includes(phrase.id),
   );
-  const unmet = wordings.filter(({ meaning }) => !meaning.phrases.some(isMet));
+  const newWordings = wordings.filter(({ meaning }) => !meaning.phrases.some(isIntroduced));
   const candidates =
-    unmet.length > 0
-      ? unmet
+    newWordings.length > 0
+      ? newWordings
       : sortByLastSeen(wordings.filter(({ phrase }) => !isMastered(getProgress(phrase))));
   const misses = sortByLastSeen(wordings.filter(({ phrase }) => isRecentMiss(getProgress(phrase))));
 

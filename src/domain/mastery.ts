@@ -1,6 +1,6 @@
 import type { Meaning } from './content';
 
-export const MASTERY_CORRECT_COUNT = 3;
+const MASTERY_CORRECT_COUNT = 3;
 
 export type PhraseProgress = {
   seenCount: number;

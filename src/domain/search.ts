@@ -27,7 +27,7 @@ const BASE_LETTERS: Record<string, string> = {
 const VARIANT_LETTERS = new RegExp(`[${Object.keys(BASE_LETTERS).join('')}]`, 'g');
 
 /** Returns the terms of `text`, joined by single spaces. Each Chinese character is a term. */
-export function normalizeSearchText(text: string): string {
+function normalizeSearchText(text: string): string {
   return text
     .replace(APOSTROPHES, '')
     .normalize('NFKD')
@@ -46,7 +46,7 @@ export function createSearchIndex(
 ): SearchIndex {
   return wordings.map((wording) => {
     const text = normalizeSearchText(getText(wording));
-    // The leading space makes every word start with one.
+    // With the leading space, a space precedes every word of `text`.
     return { wording, text: ` ${text}`, unspacedText: text.replaceAll(' ', '') };
   });
 }

@@ -8,7 +8,7 @@ import type { Question } from './questions';
  * - `interrupted`: it was cut off.
  * - `unplayable`: it is missing or corrupt, so the item is not scored.
  */
-export type ItemStatus = 'presenting' | 'heard' | 'interrupted' | 'unplayable' | 'answered';
+type ItemStatus = 'presenting' | 'heard' | 'interrupted' | 'unplayable' | 'answered';
 
 export type SessionState = {
   questions: Question[];

@@ -25,7 +25,7 @@ export function createHttpCrashReporter(
 
   return {
     reportError(error) {
-      // The app is usually offline, and a failed report has nowhere else to go.
+      // The app is usually offline, so a failed report is discarded.
       postReport(error).catch(() => undefined);
     },
   };

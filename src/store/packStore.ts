@@ -33,7 +33,7 @@ export type PackStatus = {
 };
 
 /** Each action resolves when its file operations have ended, and never rejects. */
-export type PackActions = {
+type PackActions = {
   /** Shows the stored row at once, then reconciles it with the files. */
   restore(): Promise<void>;
   /** Starts, resumes, retries or updates. */
@@ -92,7 +92,7 @@ export function createPackStore(options: PackStoreOptions): PackStore {
     try {
       writePackRecord(database, { state, bytesDone, bytesTotal, version, checksum });
     } catch {
-      // The row is a cache of what the files say; `restore` rebuilds it.
+      // The row caches the state of the files; `restore` rebuilds it.
     }
   }
 
@@ -177,7 +177,7 @@ export function createPackStore(options: PackStoreOptions): PackStore {
         isUpdateAvailable,
       });
     } catch {
-      // The files decide the status a moment later.
+      // `reconcileStatus` runs next and derives the status from the files.
     }
   }
 

@@ -10,7 +10,7 @@ import { createMemoryFileStore, type MemoryFileStore } from './memoryFileStore';
 const BASE_URL = 'https://pack.invalid/';
 
 /** `stall` and `corrupt` affect the parts only. A stalled request ends when it is aborted. */
-export type FakePackFault = 'refuse' | 'stall' | 'corrupt' | 'login_page';
+type FakePackFault = 'refuse' | 'stall' | 'corrupt' | 'login_page';
 
 export type FakePackServices = PackServices & {
   fileStore: MemoryFileStore;

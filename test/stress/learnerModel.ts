@@ -26,7 +26,7 @@ export function createModel({ timestamp, testLanguage, priorPhraseIds }) {
   };
 }
 
-export function getHeardLanguage(model) {
+function getHeardLanguage(model) {
   return model.hasPack ? model.testLanguage : 'en';
 }
 

@@ -17,7 +17,7 @@ export async function advanceTime(durationMs = 0) {
 }
 
 /** Mounts the app on `services`, as a launch does. */
-export async function launchApp(services) {
+async function launchApp(services) {
   render(<App services={services} />);
   await advanceTime();
   return services;
@@ -34,6 +34,12 @@ export async function renderApp({ profile = {}, prepareServices = () => {} } = {
   return launchApp(services);
 }
 
+export async function openSettings(profile = {}, prepareServices = () => {}) {
+  const services = await renderApp({ profile, prepareServices });
+  await pressTestId('tab-settings');
+  return services;
+}
+
 export async function restartApp(services) {
   screen.unmount();
   return launchApp(services);
@@ -45,6 +51,10 @@ export async function pressElement(element) {
 }
 
 export const pressTestId = (testId) => pressElement(screen.getByTestId(testId));
+
+export async function pressTestIds(...testIds) {
+  for (const testId of testIds) await pressTestId(testId);
+}
 
 export const pressText = (text) => pressElement(screen.getByText(text));
 

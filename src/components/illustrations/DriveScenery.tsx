@@ -12,7 +12,7 @@ import { STREET } from './scenery/street';
 
 const SCENERIES = { parking_lot: PARKING_LOT, street: STREET, highway: HIGHWAY };
 
-export type DriveSetting = keyof typeof SCENERIES;
+type DriveSetting = keyof typeof SCENERIES;
 
 function CarHood() {
   return (

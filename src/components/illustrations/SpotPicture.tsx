@@ -7,7 +7,7 @@ import { STATE_SPOTS } from './spot/stateSpots';
 
 const SPOT_SCENES = { ...ROAD_TEST_SPOTS, ...STATE_SPOTS };
 
-export type SpotPictureName = keyof typeof SPOT_SCENES;
+type SpotPictureName = keyof typeof SPOT_SCENES;
 
 type Props = { name: SpotPictureName; width?: DimensionValue };
 

@@ -7,7 +7,7 @@ import { getFontFamily, getFontSize, getLineHeight, type FontWeight } from '../.
 import { useTheme } from '../../theme/ThemeContext';
 import { fontSize, palette, type Accent, type Theme } from '../../theme/tokens';
 
-export type TextVariant = keyof typeof fontSize;
+type TextVariant = keyof typeof fontSize;
 export type TextColor = Accent | 'default' | 'secondary' | 'white';
 
 type Props = TextProps & {
