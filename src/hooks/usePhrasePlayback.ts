@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useStore } from 'zustand';
 
 import type { Speed, Voice } from '../domain/clip';
 import type { TestLanguage } from '../domain/languages';
 import { useClipPlayer } from './useClipPlayer';
-import { useProfile } from './useProfile';
-import { useRuntime } from './useRuntime';
+import { useIsFrenchPlayable, useProfile } from './useProfile';
 
 /** Omitted fields come from the profile. */
 export type PlaybackRequest = {
@@ -19,7 +17,7 @@ export type PlaybackRequest = {
 export function usePhrasePlayback(request: PlaybackRequest) {
   const profile = useProfile();
   const navigation = useNavigation();
-  const isFrenchPlayable = useStore(useRuntime().packStore, (state) => state.isPlayable);
+  const isFrenchPlayable = useIsFrenchPlayable();
   const { activeClip, playClip, stopClip } = useClipPlayer();
 
   const {

@@ -17,12 +17,14 @@ export function useToday(): LocalDate {
   return useStore(useRuntime().todayStore, (state) => state.today);
 }
 
+export function useIsFrenchPlayable(): boolean {
+  return useStore(useRuntime().packStore, (state) => state.isPlayable);
+}
+
 /** The language that sessions play and progress is stored in: English until French is downloaded. */
 export function useHeardLanguage(): TestLanguage {
-  const { profileStore, packStore } = useRuntime();
-  const testLanguage = useStore(profileStore, (state) => state.profile.testLanguage);
-  const isFrenchPlayable = useStore(packStore, (state) => state.isPlayable);
-  return isFrenchPlayable ? testLanguage : 'en';
+  const testLanguage = useStore(useRuntime().profileStore, (state) => state.profile.testLanguage);
+  return useIsFrenchPlayable() ? testLanguage : 'en';
 }
 
 const NO_PHRASE_IDS: readonly string[] = [];

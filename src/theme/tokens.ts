@@ -90,6 +90,6 @@ export const fontSize = {
 
 export const minimumHeight = { touchTarget: 48, button: 52, optionRow: 64 } as const;
 
-export const durationMs = { fast: 150, normal: 260 } as const;
+export const durationMs = { normal: 260 } as const;
 
 export const cardShadow = '0 1px 2px rgba(16, 24, 40, 0.06)';

@@ -1,11 +1,10 @@
 import Download from 'lucide-react-native/icons/download';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { getWording, SAMPLE_PHRASE_ID } from '../../data/content';
 import { getPlainText, quoteText } from '../../domain/content';
 import { LANGUAGE_DETAILS, TEST_LANGUAGES, type TestLanguage } from '../../domain/languages';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useIsFrenchPlayable } from '../../hooks/useProfile';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { minimumHeight, radius, spacing } from '../../theme/tokens';
 import { PlayButton } from '../phrase/PlayButton';
@@ -21,7 +20,7 @@ type Props = {
 
 export function TestLanguageOptions({ label, selectedLanguage, onSelect }: Props) {
   const styles = useStyles();
-  const isFrenchPlayable = useStore(useRuntime().packStore, (state) => state.isPlayable);
+  const isFrenchPlayable = useIsFrenchPlayable();
   return (
     <View role="radiogroup" aria-label={label} style={styles.options}>
       {TEST_LANGUAGES.map((language) => {

@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../ui/AppText';
 import { Header } from '../ui/Header';
+import { PositionCounter } from '../ui/PositionCounter';
 import { ProgressBar } from '../ui/ProgressBar';
 
 type Props = {
@@ -16,26 +16,29 @@ type Props = {
   children?: ReactNode;
 };
 
-export function SessionHeader({ itemIndex, itemCount, title, positionLabel, children }: Props) {
+export const SessionHeader = memo(function SessionHeader({
+  itemIndex,
+  itemCount,
+  title,
+  positionLabel,
+  children,
+}: Props) {
   const { t } = useTranslation();
   const position = itemIndex + 1;
   return (
     <Header exit="close" title={title}>
       {title === undefined && <ProgressBar ratio={position / itemCount} style={styles.bar} />}
-      <AppText
-        language="en"
-        weight="bold"
-        color="secondary"
-        maxFontSizeMultiplier={1.4}
-        role="heading"
-        aria-label={positionLabel ?? t('session.position', { value: position, total: itemCount })}
-      >
-        {`${position} / ${itemCount}`}
-      </AppText>
+      <PositionCounter
+        position={position}
+        total={itemCount}
+        accessibilityLabel={
+          positionLabel ?? t('session.position', { value: position, total: itemCount })
+        }
+      />
       {children}
     </Header>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { flex: 1 },

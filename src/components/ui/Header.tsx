@@ -13,13 +13,11 @@ type Props = {
   title?: string;
   /** `back` and `close` leave the screen; `none` is the large title of a tab's first screen. */
   exit?: 'back' | 'close' | 'none';
-  /** Replaces `navigation.goBack`. */
-  onExit?: () => void;
   /** Follows the title. */
   children?: ReactNode;
 };
 
-export function Header({ title, exit = 'back', onExit, children }: Props) {
+export function Header({ title, exit = 'back', children }: Props) {
   const { t } = useTranslation();
   const goBack = useGoBack();
   return (
@@ -28,7 +26,7 @@ export function Header({ title, exit = 'back', onExit, children }: Props) {
         <IconButton
           icon={exit === 'back' ? ChevronLeft : X}
           label={t(`common.${exit}`)}
-          onPress={onExit ?? goBack}
+          onPress={goBack}
           isDirectional
           testID="exit"
         />

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/ui/AppText';
 import { DirectionView } from '../../components/ui/DirectionView';
 import { LinkRow, RowGroup } from '../../components/ui/RowGroup';
+import { SectionHeading } from '../../components/ui/SectionHeading';
 import { Sheet } from '../../components/ui/Sheet';
 import { CREDIT_CATEGORIES, CREDITS, getLicenceParagraphs, type Credit } from '../../data/licences';
 import { spacing } from '../../theme/tokens';
@@ -14,14 +15,7 @@ export function CreditList() {
   const [openCredit, setOpenCredit] = useState<Credit | null>(null);
   return (
     <>
-      <View style={styles.heading}>
-        <AppText variant="heading" role="heading">
-          {t('about.creditsTitle')}
-        </AppText>
-        <AppText variant="small" color="secondary">
-          {t('about.creditsHint')}
-        </AppText>
-      </View>
+      <SectionHeading title={t('about.creditsTitle')} hint={t('about.creditsHint')} />
       {CREDIT_CATEGORIES.map((category) => (
         <RowGroup key={category} title={t(`about.credits.${category}`)}>
           {CREDITS.filter((credit) => credit.category === category).map((credit) => (
@@ -51,6 +45,5 @@ export function CreditList() {
 }
 
 const styles = StyleSheet.create({
-  heading: { marginTop: spacing.lg },
   paragraphs: { gap: spacing.md },
 });

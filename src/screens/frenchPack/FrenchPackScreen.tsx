@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { SpotPicture } from '../../components/illustrations/SpotPicture';
 import { PackPanel } from '../../components/pack/PackPanel';
@@ -11,7 +10,7 @@ import { Header } from '../../components/ui/Header';
 import { Screen } from '../../components/ui/Screen';
 import { getWording, SAMPLE_PHRASE_ID } from '../../data/content';
 import { useGoBack } from '../../hooks/useGoBack';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useIsFrenchPlayable } from '../../hooks/useProfile';
 import { useIsCompact } from '../../hooks/useScreenSize';
 import { spacing } from '../../theme/tokens';
 
@@ -19,7 +18,7 @@ export function FrenchPackScreen() {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const isCompact = useIsCompact();
-  const isPlayable = useStore(useRuntime().packStore, (state) => state.isPlayable);
+  const isPlayable = useIsFrenchPlayable();
 
   const footer = isPlayable && (
     <Button label={t('common.continue')} onPress={goBack} testID="pack-done" />

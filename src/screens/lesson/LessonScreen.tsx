@@ -51,7 +51,7 @@ export function LessonScreen() {
         />
       )}
       <Button
-        label={t(isLastCard ? 'learn.lesson.startQuiz' : 'common.next')}
+        label={t(isLastCard ? 'practise.startQuiz' : 'common.next')}
         onPress={isLastCard ? startQuiz : () => setCardIndex(cardIndex + 1)}
         testID="next-card"
         style={styles.next}

@@ -8,6 +8,7 @@ import { SectionBreakdown } from '../../components/session/SectionBreakdown';
 import { AppText } from '../../components/ui/AppText';
 import { Header } from '../../components/ui/Header';
 import { Screen } from '../../components/ui/Screen';
+import { SectionHeading } from '../../components/ui/SectionHeading';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { findWording } from '../../data/content';
 import { readAttemptItems } from '../../db/attempts';
@@ -44,9 +45,7 @@ export function AttemptReviewScreen({ route }: Props) {
       </AppText>
       <ScoreCard attempt={attempt} />
       {attempt.mode !== 'signals' && items.length > 0 && <SectionBreakdown items={items} />}
-      <AppText variant="heading" role="heading" style={styles.listTitle}>
-        {t('progress.review.title')}
-      </AppText>
+      <SectionHeading title={t('progress.review.title')} />
       {missedItems.length > 0 && (
         <SegmentedControl
           label={t('progress.review.title')}
@@ -78,5 +77,4 @@ export function AttemptReviewScreen({ route }: Props) {
 const styles = StyleSheet.create({
   list: { gap: spacing.sm, padding: spacing.lg, paddingTop: 0 },
   listHeader: { gap: spacing.md, marginBottom: spacing.xs },
-  listTitle: { marginTop: spacing.sm },
 });

@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Header } from '../../components/ui/Header';
 import { Screen } from '../../components/ui/Screen';
+import { SectionHeading } from '../../components/ui/SectionHeading';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { spacing } from '../../theme/tokens';
 import { AttemptRow } from './AttemptRow';
@@ -25,9 +25,7 @@ export function ProgressScreen() {
     <View style={styles.listHeader}>
       <StreakCard />
       <MasteryCard />
-      <AppText variant="heading" role="heading" style={styles.listTitle}>
-        {t('progress.attempts.title')}
-      </AppText>
+      <SectionHeading title={t('progress.attempts.title')} />
       <SegmentedControl
         label={t('progress.attempts.title')}
         options={[
@@ -72,5 +70,4 @@ export function ProgressScreen() {
 const styles = StyleSheet.create({
   list: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.xs },
   listHeader: { gap: spacing.md, marginBottom: spacing.xs },
-  listTitle: { marginTop: spacing.sm },
 });

@@ -19,14 +19,14 @@ export function AudioSettings() {
       <View style={styles.controls}>
         <SegmentedControl
           label={t('settings.voice.label')}
-          options={VOICES.map((voice) => ({ value: voice, label: t(`settings.voice.${voice}`) }))}
+          options={VOICES.map((voice) => ({ value: voice, label: t(`learn.voices.${voice}`) }))}
           value={defaultVoice}
           onChange={(voice) => updateProfile({ defaultVoice: voice })}
         />
         <SegmentedControl
           label={t('settings.speed.label')}
           options={[
-            { value: 'normal', label: t('settings.speed.normal') },
+            { value: 'normal', label: t('learn.normalSpeed') },
             { value: 'slow', label: t('common.slow') },
           ]}
           value={defaultSpeed}

@@ -31,7 +31,7 @@ export function SignalsScreen() {
   );
 
   return (
-    <Screen header={<Header title={t('signals.title')} />} footer={quizButton}>
+    <Screen header={<Header title={t('learn.handSignals')} />} footer={quizButton}>
       <AppText variant="small" color="secondary">
         {t('signals.intro')}
       </AppText>

@@ -7,6 +7,7 @@ import { MeaningNote } from '../../components/phrase/MeaningText';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Header } from '../../components/ui/Header';
+import { PositionCounter } from '../../components/ui/PositionCounter';
 import { Screen } from '../../components/ui/Screen';
 import { getMeanings, getWording } from '../../data/content';
 import { useProfile } from '../../hooks/useProfile';
@@ -65,17 +66,12 @@ function SpeechCheck({ phraseId }: Props) {
   }
 
   const header = (
-    <Header title={t('speech.title')}>
-      <AppText
-        language="en"
-        weight="bold"
-        color="secondary"
-        maxFontSizeMultiplier={1.4}
-        role="heading"
-        aria-label={t('common.countOfTotal', { value: index + 1, total: meanings.length })}
-      >
-        {`${index + 1} / ${meanings.length}`}
-      </AppText>
+    <Header title={t('learn.phrasesYouSay')}>
+      <PositionCounter
+        position={index + 1}
+        total={meanings.length}
+        accessibilityLabel={t('common.countOfTotal', { value: index + 1, total: meanings.length })}
+      />
     </Header>
   );
   const footer = (

@@ -32,7 +32,7 @@ export function SpeechPhrasesScreen() {
   const passedCount = meanings.filter(isPassed).length;
 
   return (
-    <Screen header={<Header title={t('speech.title')} />} contentStyle={styles.content}>
+    <Screen header={<Header title={t('learn.phrasesYouSay')} />} contentStyle={styles.content}>
       <AppText color="secondary">{t('speech.intro')}</AppText>
       <ProgressBar ratio={passedCount / meanings.length} accent="success" />
       <AppText variant="small" weight="semibold">
