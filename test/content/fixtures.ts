@@ -27,3 +27,7 @@ export function formatFaults(faults: readonly Fault[]): string[] {
   const omittedCount = faults.length - lines.length;
   return omittedCount > 0 ? [...lines, `and ${omittedCount} more`] : lines;
 }
+
+export function createEntries(text: string) {
+  return [{ file: 'texts.json', id: 'title', text }];
+}

@@ -4,13 +4,9 @@ import {
   checkUntranslatedSentences,
 } from '../../scripts/content/checks/writing';
 import type { Language } from '../../src/domain/languages';
-import { formatFaults } from './fixtures';
+import { createEntries, formatFaults } from './fixtures';
 
 const ENGLISH_TEXTS = ['Stop here. Check your blind spot.', 'Pause'];
-
-function createEntries(text: string) {
-  return [{ file: 'texts.json', id: 'title', text }];
-}
 
 test('checkNormalization reports a decomposed letter', () => {
   expect(formatFaults(checkNormalization(createEntries('Arre\u0302tez')))).toEqual([

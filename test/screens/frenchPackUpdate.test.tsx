@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { CONTENT_VERSION, getAllPhraseIds, getInstructions } from '../../src/data/content';
 import { planLesson } from '../../src/domain/lesson';
 import { installPack } from '../../src/services/frenchPack/installPack';
-import { pressTestId, renderApp } from '../support/renderApp';
+import { openSettings, pressTestId, renderApp } from '../support/renderApp';
 
 // No pack can be older than content version 1.
 jest.mock('../../content/bundle.json', () => ({ contentVersion: 2 }));
@@ -21,24 +21,19 @@ async function installOlderPack({ packServices }, phraseIds = getAllPhraseIds())
   packServices.publishPack(getAllPhraseIds(), CONTENT_VERSION);
 }
 
-async function openSettings() {
-  const services = await renderApp({
-    profile: { testLanguage: 'fr' },
-    prepareServices: installOlderPack,
-  });
-  await pressTestId('tab-settings');
-  return services;
+function openSettingsWithOlderPack() {
+  return openSettings({ testLanguage: 'fr' }, installOlderPack);
 }
 
 test('an older pack offers an update that installs', async () => {
-  await openSettings();
+  await openSettingsWithOlderPack();
   expect(screen.getByText('An update is available')).toBeOnTheScreen();
   await pressTestId('pack-update');
   expect(screen.getByText('Ready, with no internet needed')).toBeOnTheScreen();
 });
 
 test('French keeps playing after a failed update', async () => {
-  const { packServices, audioPlayer } = await openSettings();
+  const { packServices, audioPlayer } = await openSettingsWithOlderPack();
   packServices.setOffline(true);
   await pressTestId('pack-update');
   expect(screen.getByText('Connect once to download')).toBeOnTheScreen();

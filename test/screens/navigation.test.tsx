@@ -1,10 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { pressElement, pressTestId, renderApp } from '../support/renderApp';
-
-async function pressTestIds(testIds) {
-  for (const testId of testIds) await pressTestId(testId);
-}
+import { pressElement, pressTestId, pressTestIds, renderApp } from '../support/renderApp';
 
 async function pressTwice(testId) {
   const element = screen.getByTestId(testId);
@@ -16,7 +12,7 @@ async function pressTwice(testId) {
 
 test('a quiz started while a row plays keeps its first clip playing', async () => {
   const { audioPlayer } = await renderApp();
-  await pressTestIds(['tab-learn', 'section-turns']);
+  await pressTestIds('tab-learn', 'section-turns');
   await pressElement(screen.getAllByTestId('play')[0]);
   await pressTestId('quiz-shown');
   expect(audioPlayer.playedClips).toHaveLength(2);
@@ -25,8 +21,8 @@ test('a quiz started while a row plays keeps its first clip playing', async () =
 
 test('an open Highway section closes after a change to G2', async () => {
   await renderApp({ profile: { testLevel: 'G' } });
-  await pressTestIds(['tab-learn', 'section-highway', 'tab-settings', 'setting-level']);
-  await pressTestIds(['level-G2', 'tab-learn']);
+  await pressTestIds('tab-learn', 'section-highway', 'tab-settings', 'setting-level');
+  await pressTestIds('level-G2', 'tab-learn');
   expect(screen.getByTestId('section-turns')).toBeOnTheScreen();
   expect(screen.queryByTestId('section-highway')).toBeNull();
 });
@@ -34,14 +30,14 @@ test('an open Highway section closes after a change to G2', async () => {
 describe('a double tap', () => {
   test('on Back stays in the tab', async () => {
     await renderApp();
-    await pressTestIds(['tab-learn', 'section-turns']);
+    await pressTestIds('tab-learn', 'section-turns');
     await pressTwice('exit');
     expect(screen.getByTestId('section-turns')).toBeOnTheScreen();
   });
 
   test('on Continue after a download returns to the quiz under it', async () => {
     await renderApp({ profile: { testLanguage: 'fr' } });
-    await pressTestIds(['quick-quiz', 'english-audio-banner', 'pack-download']);
+    await pressTestIds('quick-quiz', 'english-audio-banner', 'pack-download');
     await pressTwice('pack-done');
     expect(screen.getByText('1 / 10')).toBeOnTheScreen();
   });

@@ -1,11 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { getTranslator } from '../../src/i18n/i18n';
-import { pressTestId, readStoredProfile, renderApp, restartApp } from '../support/renderApp';
-
-async function pressTestIds(...testIds) {
-  for (const testId of testIds) await pressTestId(testId);
-}
+import { pressTestIds, readStoredProfile, renderApp, restartApp } from '../support/renderApp';
 
 test('the three steps store the profile, and a restart opens Home', async () => {
   const services = await renderApp({ profile: null });

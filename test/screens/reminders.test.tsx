@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getTranslator } from '../../src/i18n/i18n';
 import {
+  openSettings,
   pressElement,
   pressTestId,
   pressText,
@@ -13,12 +14,6 @@ import { finishQuiz } from '../support/sessionActions';
 
 const DENIED_MESSAGE = /your phone blocks notifications/;
 const FAILED_MESSAGE = /The reminder could not be set/;
-
-async function openSettings(profile = {}, prepareServices = () => {}) {
-  const services = await renderApp({ profile, prepareServices });
-  await pressTestId('tab-settings');
-  return services;
-}
 
 async function meetDailyGoal() {
   const services = await renderApp({ profile: { reminderOn: true } });

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { CREDITS, getLicenceParagraphs } from '../../src/data/licences';
 import { getTranslator } from '../../src/i18n/i18n';
 import {
+  openSettings,
   pressElement,
   pressTestId,
   pressText,
@@ -11,12 +12,6 @@ import {
   renderApp,
 } from '../support/renderApp';
 import { finishQuiz } from '../support/sessionActions';
-
-async function openSettings(profile = {}) {
-  const services = await renderApp({ profile });
-  await pressTestId('tab-settings');
-  return services;
-}
 
 async function finishQuickQuiz(services) {
   await pressTestId('tab-home');

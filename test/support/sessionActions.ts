@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getWording } from '../../src/data/content';
 import { TAP_GUARD_MS } from '../../src/hooks/useTapGuard';
-import { advanceTime, endClip, pressElement, pressTestId } from './renderApp';
+import { advanceTime, endClip, pressElement, pressTestId, renderApp } from './renderApp';
 
 /** Returns the meaning and the phrase of the last clip that was played. */
 export function getHeardWording(services) {
@@ -36,6 +36,12 @@ export async function startDrive({ isPicturesOnly = false } = {}) {
   await pressTestId('full-test');
   if (isPicturesOnly) await pressTestId('pictures-only');
   await pressTestId('start-drive');
+}
+
+export async function renderDrive({ profile = {}, isPicturesOnly = false } = {}) {
+  const services = await renderApp({ profile });
+  await startDrive({ isPicturesOnly });
+  return services;
 }
 
 /** Answers an open drive up to its result; the first `missCount` answers are wrong. */
