@@ -25,11 +25,11 @@ export type Scene = { name: string; setup?: AppSetup; steps: Step[] };
 export const MAX_PLAYBACK_RATE = 16;
 
 /** Captures the current state, and up to `maxPageCount - 1` further pages if it scrolls. */
-export function capture(stateName: string, maxPageCount = 1): Step {
+export function captureScreen(stateName: string, maxPageCount = 1): Step {
   return ({ captureState }) => captureState(stateName, maxPageCount);
 }
 
-export function tap(...testIds: string[]): Step {
+export function tapTestIds(...testIds: string[]): Step {
   return async ({ page }) => {
     for (const testId of testIds) await getControl(page, testId).click();
   };
@@ -43,11 +43,11 @@ export function typeText(testId: string, text: string): Step {
   return ({ page }) => getControl(page, testId).fill(text);
 }
 
-export function waitFor(testId: string | RegExp): Step {
+export function waitForControl(testId: string | RegExp): Step {
   return ({ page }) => getControl(page, testId).waitFor();
 }
 
-export function simulate(changes: Partial<PreviewSettings>): Step {
+export function simulateSettings(changes: Partial<PreviewSettings>): Step {
   return ({ page }) => updateSettings(page, changes);
 }
 
@@ -68,7 +68,7 @@ export function answerItems(itemCount: number, missCount: number, ...testIds: st
   return async (context) => {
     for (let itemIndex = 0; itemIndex < itemCount; itemIndex += 1) {
       await answerQuestion(context.page, itemIndex >= missCount);
-      await tap(...testIds)(context);
+      await tapTestIds(...testIds)(context);
     }
   };
 }

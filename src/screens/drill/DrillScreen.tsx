@@ -75,7 +75,7 @@ export function DrillScreen() {
           onExitPromptChange={handleExitPromptChange}
         />
       )}
-      <View style={styles.stage}>
+      <View style={styles.panel}>
         {isRevealed ? (
           <>
             <PhraseText
@@ -122,7 +122,7 @@ export function DrillScreen() {
 }
 
 const useStyles = createThemedStyles((theme) => ({
-  stage: {
+  panel: {
     flexGrow: 1,
     minHeight: 152,
     alignItems: 'center',

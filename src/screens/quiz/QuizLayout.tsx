@@ -16,9 +16,9 @@ import type { Session } from '../../hooks/useSession';
 import { spacing } from '../../theme/tokens';
 import { FeedbackCard } from './FeedbackCard';
 
-const STAGE_HEIGHTS = { compact: 130, regular: 250 };
-// With large text, a taller stage would push every choice off the screen.
-const MAX_STAGE_HEIGHT = 320;
+const PANEL_HEIGHTS = { compact: 130, regular: 250 };
+// With large text, a taller panel would push every choice off the screen.
+const MAX_PANEL_HEIGHT = 320;
 
 type Props = {
   session: Session;
@@ -41,8 +41,8 @@ export function QuizLayout({ session, question, prompt, isClipPlaying, children 
   const hasFeedback = useDeferredValue(isRevealed) && isRevealed;
   const isLastItem = itemIndex === questions.length - 1;
   const minHeight = Math.min(
-    MAX_STAGE_HEIGHT,
-    STAGE_HEIGHTS[isCompact ? 'compact' : 'regular'] * Math.max(1, fontScale),
+    MAX_PANEL_HEIGHT,
+    PANEL_HEIGHTS[isCompact ? 'compact' : 'regular'] * Math.max(1, fontScale),
   );
 
   // The verdict is pinned, so that it shows even after scrolling to the last choice.
@@ -80,8 +80,8 @@ export function QuizLayout({ session, question, prompt, isClipPlaying, children 
       contentStyle={[styles.content, isCompact && styles.compactContent]}
     >
       <EnglishAudioBanner heardLanguage={attempt.language} />
-      {/* The stage's height does not depend on its content, so the choices never move. */}
-      <View style={[{ minHeight }, !isCompact && styles.growingStage]}>
+      {/* The panel's height does not depend on its content, so the choices never move. */}
+      <View style={[{ minHeight }, !isCompact && styles.growingPanel]}>
         <View style={StyleSheet.absoluteFill}>
           {hasFeedback ? <FeedbackCard session={session} question={question} /> : children}
         </View>
@@ -102,5 +102,5 @@ const styles = StyleSheet.create({
   prompt: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs + 2 },
   content: { paddingBottom: spacing.xs },
   compactContent: { gap: spacing.xs + 2, paddingTop: 0 },
-  growingStage: { flexGrow: 1 },
+  growingPanel: { flexGrow: 1 },
 });
