@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getDirection } from '../../domain/languages';
@@ -17,7 +18,7 @@ type Props = {
   fillColor?: string;
 };
 
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   size = 20,
   color = 'default',
@@ -32,7 +33,7 @@ export function Icon({
       <Glyph size={size} color={tint} fill={isFilled ? (fillColor ?? tint) : 'none'} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   flipped: { transform: [{ scaleX: -1 }] },
