@@ -43,6 +43,7 @@ export async function startSession(model, _app, mode) {
     for (const testId of ['tab-practise', 'practise-drill', 'start-drill']) {
       await pressTestId(testId);
     }
+    await advanceTime(TAP_GUARD_MS);
   }
   openSession(model, mode);
 }

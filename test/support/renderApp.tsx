@@ -60,6 +60,7 @@ export const pressText = (text) => pressElement(screen.getByText(text));
 
 export async function endClip(services, outcome = 'finished') {
   await act(async () => services.audioPlayer.endClip(outcome));
+  await advanceTime();
 }
 
 /** Like the phone's player, the background interrupts a clip. */

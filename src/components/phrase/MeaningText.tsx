@@ -1,5 +1,5 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import type { ComponentProps } from 'react';
+import { memo, type ComponentProps } from 'react';
 
 import { getTranslation } from '../../data/translations';
 import { useProfile } from '../../hooks/useProfile';
@@ -10,14 +10,14 @@ import { Notice } from '../ui/Notice';
 type Props = Omit<ComponentProps<typeof AppText>, 'language' | 'children'> & { meaningId: string };
 
 /** A meaning in the learner's language. */
-export function MeaningText({ meaningId, ...textProps }: Props) {
+export const MeaningText = memo(function MeaningText({ meaningId, ...textProps }: Props) {
   const { meaningLanguage } = useProfile();
   return (
     <AppText language={meaningLanguage} {...textProps}>
       {getTranslation(meaningId, meaningLanguage).text}
     </AppText>
   );
-}
+});
 
 /** Renders nothing for a meaning that has no note. */
 export function MeaningNote({ meaningId }: { meaningId: string }) {

@@ -4,7 +4,7 @@ import type { Wording } from '../../domain/content';
 export const WORDING_LIST_PROPS = {
   keyExtractor: ({ phrase }: Wording) => phrase.id,
   initialNumToRender: 4,
-  maxToRenderPerBatch: 2,
+  maxToRenderPerBatch: 1,
   updateCellsBatchingPeriod: 16,
   windowSize: 5,
 };

@@ -59,6 +59,9 @@ export function ProgressScreen() {
         renderItem={({ item }) => <AttemptRow attempt={item} />}
         ListHeaderComponent={listHeader}
         ListEmptyComponent={emptyState}
+        // The attempts start below the first screenful.
+        initialNumToRender={1}
+        maxToRenderPerBatch={4}
         onEndReached={loadNextPage}
         contentContainerStyle={styles.list}
         testID="attempt-list"

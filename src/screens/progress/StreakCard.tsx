@@ -107,6 +107,9 @@ export function StreakCard() {
   const today = useToday();
   const studyDays = useProgress((state) => state.studyDays);
   const { currentDayCount, bestDayCount } = calculateStreak(studyDays, today);
+  const weeks = getRecentWeeks(today, WEEK_COUNT);
+  const shownDates = new Set(weeks.flat());
+  const shownDays = studyDays.filter(({ date }) => shownDates.has(date));
 
   return (
     <Card style={styles.card}>
@@ -119,10 +122,10 @@ export function StreakCard() {
         {t('progress.calendar.title')}
       </AppText>
       <CalendarGrid
-        weeks={getRecentWeeks(today, WEEK_COUNT)}
+        weeks={weeks}
         gap={spacing.xs}
         renderDay={(date) => (
-          <DayCell date={date} itemsAnswered={getItemsAnswered(studyDays, date)} />
+          <DayCell date={date} itemsAnswered={getItemsAnswered(shownDays, date)} />
         )}
       />
       <Legend />

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -15,6 +15,7 @@ import { useIsCompact, useIsLargeText } from '../../hooks/useScreenSize';
 import type { Session } from '../../hooks/useSession';
 import { spacing } from '../../theme/tokens';
 import { FeedbackCard } from './FeedbackCard';
+import { NextFrameSwap } from './NextFrameSwap';
 
 const PANEL_HEIGHTS = { compact: 130, regular: 250 };
 // With large text, a taller panel would push every choice off the screen.
@@ -37,8 +38,6 @@ export function QuizLayout({ session, question, prompt, isClipPlaying, children 
   const { fontScale } = useWindowDimensions();
   const { itemIndex, questions, status, answer, attempt } = session;
   const isRevealed = status === 'answered' || status === 'unplayable';
-  // The verdict and the marked choices render first; the heavier feedback card follows them.
-  const hasFeedback = useDeferredValue(isRevealed) && isRevealed;
   const isLastItem = itemIndex === questions.length - 1;
   const minHeight = Math.min(
     MAX_PANEL_HEIGHT,
@@ -83,7 +82,13 @@ export function QuizLayout({ session, question, prompt, isClipPlaying, children 
       {/* The panel's height does not depend on its content, so the choices never move. */}
       <View style={[{ minHeight }, !isCompact && styles.growingPanel]}>
         <View style={StyleSheet.absoluteFill}>
-          {hasFeedback ? <FeedbackCard session={session} question={question} /> : children}
+          {/* The verdict and the marked choices take the first frame, and the heavier card the next. */}
+          <NextFrameSwap
+            key={itemIndex}
+            replacement={isRevealed && <FeedbackCard session={session} question={question} />}
+          >
+            {children}
+          </NextFrameSwap>
         </View>
       </View>
       <TextChoices
@@ -92,7 +97,7 @@ export function QuizLayout({ session, question, prompt, isClipPlaying, children 
         isRevealed={isRevealed}
         onSelect={(meaningId) => session.submitAnswer(itemIndex, meaningId)}
       />
-      {isCompact && hasFeedback && <MeaningNote meaningId={question.meaning.id} />}
+      {isCompact && isRevealed && <MeaningNote meaningId={question.meaning.id} />}
       {isLargeText && saveError}
     </Screen>
   );

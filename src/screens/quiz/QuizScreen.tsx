@@ -1,4 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SessionResult } from '../../components/session/SessionResult';
@@ -23,11 +24,15 @@ export function QuizScreen({ route }: StaticScreenProps<QuizRequest>) {
     defaultSpeed,
   );
 
-  async function replayClip(speed: Speed = defaultSpeed) {
-    if (clip && (await playClip({ ...clip, speed })) === 'failed') {
-      session.dispatchEvent(session.itemIndex, { type: 'endClip', status: 'unplayable' });
-    }
-  }
+  const { itemIndex, dispatchEvent } = session;
+  const replayClip = useCallback(
+    async (speed: Speed = defaultSpeed) => {
+      if (clip && (await playClip({ ...clip, speed })) === 'failed') {
+        dispatchEvent(itemIndex, { type: 'endClip', status: 'unplayable' });
+      }
+    },
+    [clip, defaultSpeed, dispatchEvent, itemIndex, playClip],
+  );
 
   if (!session.question) return <SessionResult session={session} />;
   return (
@@ -37,7 +42,7 @@ export function QuizScreen({ route }: StaticScreenProps<QuizRequest>) {
       prompt={t('session.listeningPrompt')}
       isClipPlaying={session.status === 'presenting'}
     >
-      <SpeakerCard isPlaying={activeClip !== null} onPlay={(speed) => void replayClip(speed)} />
+      <SpeakerCard isPlaying={activeClip !== null} onPlay={replayClip} />
     </QuizLayout>
   );
 }

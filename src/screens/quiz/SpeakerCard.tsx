@@ -1,6 +1,7 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Snail from 'lucide-react-native/icons/snail';
 import Volume2 from 'lucide-react-native/icons/volume-2';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -19,7 +20,7 @@ type Props = {
   onPlay: (speed?: Speed) => void;
 };
 
-export function SpeakerCard({ isPlaying, onPlay }: Props) {
+export const SpeakerCard = memo(function SpeakerCard({ isPlaying, onPlay }: Props) {
   const styles = useStyles();
   const theme = useTheme();
   const { t } = useTranslation();
@@ -54,7 +55,7 @@ export function SpeakerCard({ isPlaying, onPlay }: Props) {
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((theme) => ({
   card: {
