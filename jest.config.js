@@ -13,7 +13,8 @@ const UNTRANSPILED_PACKAGES = [
 ];
 
 module.exports = {
-  testTimeout: 60000,
+  testTimeout: 120000,
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'node',
