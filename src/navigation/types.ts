@@ -49,7 +49,6 @@ export type RootStackParams = {
 
 // Types useNavigation. A screen in a tab's stack is reached by name only from that same stack.
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace
   namespace ReactNavigation {
     interface RootParamList
       extends RootStackParams, LearnStackParams, ProgressStackParams, SettingsStackParams {}
