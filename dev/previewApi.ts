@@ -1,3 +1,6 @@
+import { getAllPhraseIds } from '../src/data/content';
+import { writePhraseProgress } from '../src/db/phraseProgress';
+import { INITIAL_PROGRESS } from '../src/domain/mastery';
 import type { Services } from '../src/services/services';
 import { writeDemoProgress } from './demoProgress';
 import { previewSettings, type PreviewSettings } from './previewSettings';
@@ -19,6 +22,13 @@ export function createPreviewApi(services: Services, databaseFile: BrowserDataba
     async writeDemoProgress(attemptCount = 14) {
       writeDemoProgress(databaseFile.open(), services.clock.getTimestamp(), attemptCount);
       await databaseFile.flush();
+    },
+    /** The app shows the result after a reload. */
+    markAllPhrasesKnown() {
+      const progress = { ...INITIAL_PROGRESS, isKnown: true };
+      for (const phraseId of getAllPhraseIds()) {
+        writePhraseProgress(databaseFile.open(), 'en', phraseId, progress);
+      }
     },
     flushDatabase: databaseFile.flush,
   };

@@ -6,6 +6,7 @@ import type { PreviewSettings } from '../../dev/previewSettings';
 import {
   answerQuestion,
   getControl,
+  restartApp,
   updateSettings,
   type AppSetup,
 } from '../automation/previewPage';
@@ -81,4 +82,19 @@ export function suspendTimers(minDelayMs: number): Step {
       window.setTimeout = ((handler: TimerHandler, delayMs = 0) =>
         delayMs >= limitMs ? 0 : startTimer(handler, delayMs)) as typeof window.setTimeout;
     }, minDelayMs);
+}
+
+export function markAllPhrasesKnown(): Step {
+  return async ({ page }) => {
+    await page.evaluate(() => window.preview!.markAllPhrasesKnown());
+    await restartApp(page);
+  };
+}
+
+/** Makes the next session throw while it renders. */
+export function breakUuidGeneration(): Step {
+  return ({ page }) =>
+    page.evaluate(() => {
+      Object.assign(crypto, { randomUUID: undefined });
+    });
 }

@@ -1,6 +1,8 @@
 import { addDays, toLocalDate } from '../../src/domain/localDate';
 import {
+  breakUuidGeneration,
   captureScreen,
+  markAllPhrasesKnown,
   setPackFault,
   simulateSettings,
   simulateInBackground,
@@ -214,6 +216,20 @@ export const TAB_SCENES: Scene[] = [
       tapTestIds('pack-delete'),
       captureScreen('delete-dialog'),
     ],
+  },
+  {
+    name: 'all-mastered',
+    setup: getSetupWithProgress(3),
+    steps: [
+      markAllPhrasesKnown(),
+      captureScreen('home'),
+      tapTestIds('tab-learn', 'section-turns', 'filter-notMastered'),
+      captureScreen('section'),
+    ],
+  },
+  {
+    name: 'crash',
+    steps: [breakUuidGeneration(), tapTestIds('quick-quiz'), captureScreen('recovery')],
   },
   {
     name: 'recovery',
