@@ -1,15 +1,21 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
+import { createSeededRandom } from '../../scripts/content/seededRandom';
 import { App } from '../../src/App';
 import { PROFILE_KEY } from '../../src/store/profileStore';
 import { createFakeServices } from '../fakes/fakeServices';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
+const unseededRandom = Math.random;
+
 const ONBOARDED_PROFILE = { onboarded: true, meaningLanguage: 'pa', interfaceLanguage: 'en' };
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }));
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  jest.useRealTimers();
+  Math.random = unseededRandom;
+});
 
 /** Lets `durationMs` of timers, and the promises behind them, run. */
 export async function advanceTime(durationMs = 0) {
@@ -25,7 +31,10 @@ async function launchApp(services) {
 
 /** Launches the app for an onboarded learner; `profile: null` is a fresh install. */
 export async function renderApp({ profile = {}, prepareServices = () => {} } = {}) {
+  // sql.js names its file with Math.random, so only the questions are seeded.
+  Math.random = unseededRandom;
   const services = await createFakeServices();
+  Math.random = createSeededRandom(1);
   if (profile) {
     const storedProfile = JSON.stringify({ ...ONBOARDED_PROFILE, ...profile });
     services.keyValueStore.values.set(PROFILE_KEY, storedProfile);
