@@ -4,6 +4,7 @@ import Headphones from 'lucide-react-native/icons/headphones';
 import House from 'lucide-react-native/icons/house';
 import Settings from 'lucide-react-native/icons/settings';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -22,44 +23,60 @@ const TABS = {
   SettingsTab: { icon: Settings, labelKey: 'settings' },
 } as const;
 
+type TabProps = Pick<BottomTabBarProps, 'navigation'> & {
+  routeKey: string;
+  routeName: keyof TabParams;
+  isSelected: boolean;
+};
+
+// Memoised, because the bar renders again for every navigation inside a tab's stack.
+const Tab = memo(function Tab({ navigation, routeKey, routeName, isSelected }: TabProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { icon, labelKey } = TABS[routeName];
+  const color = isSelected ? 'primary' : 'secondary';
+
+  function selectTab() {
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    if (!isSelected) navigation.navigate(routeName);
+  }
+
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      onPress={selectTab}
+      testID={`tab-${labelKey}`}
+      style={styles.tab}
+    >
+      <Icon icon={icon} size={23} color={color} />
+      <AppText
+        variant="caption"
+        weight="semibold"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.1}
+      >
+        {t(`common.tabs.${labelKey}`)}
+      </AppText>
+    </Touchable>
+  );
+});
+
 /** Unlike the default bar, its height and tab widths follow the labels of each language. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
-  const { t } = useTranslation();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {state.routes.map((route, index) => {
-        const { icon, labelKey } = TABS[route.name as keyof TabParams];
-        const isSelected = index === state.index;
-        const color = isSelected ? 'primary' : 'secondary';
-
-        function selectTab() {
-          navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-          if (!isSelected) navigation.navigate(route.name);
-        }
-
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={selectTab}
-            testID={`tab-${labelKey}`}
-            style={styles.tab}
-          >
-            <Icon icon={icon} size={23} color={color} />
-            <AppText
-              variant="caption"
-              weight="semibold"
-              color={color}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.1}
-            >
-              {t(`common.tabs.${labelKey}`)}
-            </AppText>
-          </Touchable>
-        );
-      })}
+      {state.routes.map((route, index) => (
+        <Tab
+          key={route.key}
+          navigation={navigation}
+          routeKey={route.key}
+          routeName={route.name as keyof TabParams}
+          isSelected={index === state.index}
+        />
+      ))}
     </View>
   );
 }

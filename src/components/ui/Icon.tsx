@@ -28,13 +28,12 @@ export const Icon = memo(function Icon({
 }: Props) {
   const tint = getTextColor(useTheme(), color);
   const isRightToLeft = getDirection(useInterfaceLanguage()) === 'rtl';
-  return (
-    <View aria-hidden style={isDirectional && isRightToLeft && styles.flipped}>
-      <Glyph size={size} color={tint} fill={isFilled ? (fillColor ?? tint) : 'none'} />
-    </View>
-  );
+  const fill = isFilled ? (fillColor ?? tint) : 'none';
+  const glyph = <Glyph size={size} color={tint} fill={fill} style={styles.glyph} />;
+  return isDirectional && isRightToLeft ? <View style={styles.flipped}>{glyph}</View> : glyph;
 });
 
 const styles = StyleSheet.create({
+  glyph: { flexShrink: 0 },
   flipped: { transform: [{ scaleX: -1 }] },
 });

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Hand from 'lucide-react-native/icons/hand';
 import Mic from 'lucide-react-native/icons/mic';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -16,7 +15,7 @@ import { spacing } from '../../theme/tokens';
 import { SectionLink } from './SectionLink';
 
 /** The sections in route order, and the links to the other study material. */
-export const LearnOverview = memo(function LearnOverview() {
+export function LearnOverview() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { testLevel } = useProfile();
@@ -58,7 +57,7 @@ export const LearnOverview = memo(function LearnOverview() {
       <TestDayLink />
     </ScrollView>
   );
-});
+}
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },

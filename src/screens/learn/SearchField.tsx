@@ -1,5 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
@@ -11,11 +12,34 @@ import { getFontFamily } from '../../theme/fonts';
 import { createThemedStyles, useTheme } from '../../theme/ThemeContext';
 import { fontSize, minimumHeight, radius, spacing } from '../../theme/tokens';
 
-type Props = { query: string; onChange: (query: string) => void; onFocus: () => void };
+type Props = {
+  query: string;
+  onChange: (query: string) => void;
+  onClear: () => void;
+  onFocus: () => void;
+};
 
 const MAX_QUERY_LENGTH = 200;
 
-export function SearchField({ query, onChange, onFocus }: Props) {
+const ClearButton = memo(function ClearButton({ onPress }: { onPress: () => void }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  return (
+    <View style={styles.clearButton}>
+      <IconButton
+        icon={X}
+        size={20}
+        color="secondary"
+        label={t('learn.search.clear')}
+        onPress={onPress}
+        testID="clear-search"
+      />
+    </View>
+  );
+});
+
+export const SearchField = memo(function SearchField(props: Props) {
+  const { query, onChange, onClear, onFocus } = props;
   const styles = useStyles();
   const theme = useTheme();
   const { t } = useTranslation();
@@ -45,21 +69,10 @@ export function SearchField({ query, onChange, onFocus }: Props) {
       <View style={styles.searchIcon}>
         <Icon icon={Search} color="secondary" />
       </View>
-      {query !== '' && (
-        <View style={styles.clearButton}>
-          <IconButton
-            icon={X}
-            size={20}
-            color="secondary"
-            label={t('learn.search.clear')}
-            onPress={() => onChange('')}
-            testID="clear-search"
-          />
-        </View>
-      )}
+      {query !== '' && <ClearButton onPress={onClear} />}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((theme) => ({
   field: { justifyContent: 'center', marginHorizontal: spacing.lg, marginBottom: spacing.sm },
