@@ -39,11 +39,6 @@ export function useSession({ mode, generateQuestions, isPicturesOnly = false }: 
   const answer = getCurrentAnswer(state);
   const lastAnswer = state.answers.at(-1);
 
-  useEffect(
-    () => (state.isFinished ? undefined : device.keepScreenAwake()),
-    [device, state.isFinished],
-  );
-
   useEffect(() => {
     if (!lastAnswer) return;
     // The full test gives no feedback before its result.

@@ -46,6 +46,11 @@ test('20 instructions follow one another up to the summary', async () => {
   expect(screen.getByText('18 of 20 correct')).toBeOnTheScreen();
 });
 
+test('the screen stays awake during the drill', async () => {
+  const { device } = await renderDrill();
+  expect(device.awakeLockCount).toBe(1);
+});
+
 test('the cards show pictures alone', async () => {
   await endClip(await renderDrill());
   expect(screen.queryByText(/\p{Script=Gurmukhi}/u)).toBeNull();

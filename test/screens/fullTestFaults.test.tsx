@@ -87,6 +87,17 @@ describe('a clip that cannot play', () => {
     expect(screen.getByText('The recordings cannot play')).toBeOnTheScreen();
     expect(readRows(services, 'SELECT * FROM attempt')).toEqual([]);
   });
+
+  test('lets the screen sleep once it has ended the drive', async () => {
+    const services = await renderDrive();
+    for (let count = 0; count < 2; count += 1) {
+      await endClip(services, 'failed');
+      await pressTestId('resume');
+    }
+    expect(services.device.awakeLockCount).toBe(1);
+    await endClip(services, 'failed');
+    expect(services.device.awakeLockCount).toBe(0);
+  });
 });
 
 test('a failed save keeps the result on screen, and a retry stores it once', async () => {

@@ -17,6 +17,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { Sheet } from '../../components/ui/Sheet';
 import { useGoBack } from '../../hooks/useGoBack';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useIsCompact } from '../../hooks/useScreenSize';
 import { useTapGuard } from '../../hooks/useTapGuard';
 import { createThemedStyles } from '../../theme/ThemeContext';
@@ -33,6 +34,7 @@ export function DrillScreen() {
   const { question, itemIndex, questions, status, answer, attempt } = session;
   const [isExitPromptOpen, setIsExitPromptOpen] = useState(false);
   const { guardStyle, startGuard } = useTapGuard({ isInitiallyOn: true });
+  useKeepAwake(question !== undefined);
 
   function closePauseSheet() {
     startGuard();

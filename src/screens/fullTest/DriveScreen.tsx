@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 
 import { NoAudioView } from '../../components/session/NoAudioView';
 import { SessionResult } from '../../components/session/SessionResult';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { ThemeContext } from '../../theme/ThemeContext';
 import { darkTheme } from '../../theme/tokens';
 import { DriveView } from './DriveView';
@@ -11,6 +12,7 @@ import { useDrive } from './useDrive';
 export function DriveScreen({ route }: StaticScreenProps<{ isPicturesOnly: boolean }>) {
   const drive = useDrive(route.params.isPicturesOnly);
   const { question } = drive.session;
+  useKeepAwake(question !== undefined && !drive.isAborted);
 
   if (drive.isAborted) return <NoAudioView />;
   if (!question) return <SessionResult session={drive.session} />;

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -7,22 +7,19 @@ import { SessionHeader } from '../../components/session/SessionHeader';
 import { Button } from '../../components/ui/Button';
 import { ButtonRow } from '../../components/ui/ButtonRow';
 import { Screen } from '../../components/ui/Screen';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useLessonPlan } from '../../hooks/useLessonPlan';
-import { useServices } from '../../hooks/useRuntime';
 import { AllMasteredView } from './AllMasteredView';
 import { LessonCard } from './LessonCard';
 
 export function LessonScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { device } = useServices();
   // The cards stay fixed if the French pack arrives during the lesson.
   const [{ cards, quizPhraseIds }] = useState(useLessonPlan());
   const [cardIndex, setCardIndex] = useState(0);
   const card = cards[cardIndex];
-  const hasCards = cards.length > 0;
-
-  useEffect(() => (hasCards ? device.keepScreenAwake() : undefined), [device, hasCards]);
+  useKeepAwake(cards.length > 0);
 
   if (!card) return <AllMasteredView />;
 

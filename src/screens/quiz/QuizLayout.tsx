@@ -11,6 +11,7 @@ import { TextChoices } from '../../components/session/TextChoices';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import type { Question } from '../../domain/questions';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useIsCompact, useIsLargeText } from '../../hooks/useScreenSize';
 import type { Session } from '../../hooks/useSession';
 import { spacing } from '../../theme/tokens';
@@ -33,6 +34,7 @@ type Props = {
 /** One question with four written choices. */
 export function QuizLayout({ session, question, prompt, isClipPlaying, children }: Props) {
   const { t } = useTranslation();
+  useKeepAwake();
   const isCompact = useIsCompact();
   const isLargeText = useIsLargeText();
   const { fontScale } = useWindowDimensions();

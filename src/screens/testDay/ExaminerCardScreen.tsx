@@ -1,5 +1,4 @@
 import SquareParking from 'lucide-react-native/icons/square-parking';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -13,20 +12,19 @@ import { getWording } from '../../data/content';
 import { GUIDE } from '../../data/guide';
 import { getPlainText } from '../../domain/content';
 import { useProfile } from '../../hooks/useProfile';
-import { useServices } from '../../hooks/useRuntime';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { getLineHeight } from '../../theme/fonts';
 import { palette, radius, spacing } from '../../theme/tokens';
 
 export function ExaminerCardScreen() {
   const { t } = useTranslation();
-  const { device } = useServices();
   const { testLanguage } = useProfile();
   const { width, height } = useWindowDimensions();
   // As large as fits without scrolling, whatever the system text size is.
   const fontSize = Math.floor(Math.min(width * 0.105, height * 0.05));
   const { meaning, phrase } = getWording(GUIDE.examinerCardPhraseId);
 
-  useEffect(() => device.keepScreenAwake(), [device]);
+  useKeepAwake();
 
   return (
     <Screen
