@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Download from 'lucide-react-native/icons/download';
@@ -10,19 +11,32 @@ import { usePhrasePlayback, type PlaybackRequest } from '../../hooks/usePhrasePl
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 
-// Neither label changes while the clip plays: a screen reader would speak over it.
+// No label changes while the clip plays: a screen reader would speak over it.
+
+/** The icon, label and press handler of a play button, which can offer the download instead. */
+function getControlProps(
+  playback: ReturnType<typeof usePhrasePlayback>,
+  playIcon: LucideIcon,
+  playLabel: string,
+  t: TFunction,
+) {
+  const { isPlaying, needsDownload, togglePlayback } = playback;
+  const idleIcon = needsDownload ? Download : playIcon;
+  return {
+    icon: isPlaying ? AudioLines : idleIcon,
+    label: needsDownload ? t('common.downloadFrenchAudio') : playLabel,
+    onPress: togglePlayback,
+  };
+}
 
 /** A round play button. `text` is the phrase, for the accessibility label. */
 export function PlayButton({ text, ...request }: PlaybackRequest & { text: string }) {
   const { t } = useTranslation();
-  const { isPlaying, needsDownload, togglePlayback } = usePhrasePlayback(request);
-  const idleIcon = needsDownload ? Download : Play;
+  const playback = usePhrasePlayback(request);
   return (
     <IconButton
-      icon={isPlaying ? AudioLines : idleIcon}
-      variant={isPlaying ? 'solid' : 'tinted'}
-      label={needsDownload ? t('common.downloadFrenchAudio') : t('common.playPhrase', { text })}
-      onPress={togglePlayback}
+      {...getControlProps(playback, Play, t('common.playPhrase', { text }), t)}
+      variant={playback.isPlaying ? 'solid' : 'tinted'}
       testID="play"
     />
   );
@@ -39,16 +53,13 @@ type LabelledProps = PlaybackRequest & {
 export function LabelledPlayButton(props: LabelledProps) {
   const { label, icon = Volume2, isPill = true, isDisabled, style, ...request } = props;
   const { t } = useTranslation();
-  const { isPlaying, needsDownload, togglePlayback } = usePhrasePlayback(request);
-  const idleIcon = needsDownload ? Download : icon;
+  const playback = usePhrasePlayback(request);
   return (
     <Button
-      icon={isPlaying ? AudioLines : idleIcon}
-      variant={isPlaying ? 'primary' : 'outline'}
-      label={needsDownload ? t('common.downloadFrenchAudio') : label}
+      {...getControlProps(playback, icon, label, t)}
+      variant={playback.isPlaying ? 'primary' : 'outline'}
       isPill={isPill}
       isDisabled={isDisabled}
-      onPress={togglePlayback}
       style={style}
     />
   );
