@@ -20,7 +20,6 @@ const layerZones = LAYERS.slice(1).map((directories, index) => ({
 }));
 
 const restrictedImports = [
-  { name: 'lucide-react-native', allowTypeImports: true, message: 'Import icons/<name>.' },
   { name: '@expo-google-fonts/inter', message: 'Import one weight.' },
   {
     name: 'react-native',

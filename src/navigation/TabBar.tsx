@@ -1,9 +1,4 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import BookOpen from 'lucide-react-native/icons/book-open';
-import Headphones from 'lucide-react-native/icons/headphones';
-import House from 'lucide-react-native/icons/house';
-import Settings from 'lucide-react-native/icons/settings';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,11 +11,11 @@ import { spacing } from '../theme/tokens';
 import type { TabParams } from './types';
 
 const TABS = {
-  HomeTab: { icon: House, labelKey: 'home' },
-  LearnTab: { icon: BookOpen, labelKey: 'learn' },
-  PractiseTab: { icon: Headphones, labelKey: 'practise' },
-  ProgressTab: { icon: TrendingUp, labelKey: 'progress' },
-  SettingsTab: { icon: Settings, labelKey: 'settings' },
+  HomeTab: { icon: 'house', labelKey: 'home' },
+  LearnTab: { icon: 'book-open', labelKey: 'learn' },
+  PractiseTab: { icon: 'headphones', labelKey: 'practise' },
+  ProgressTab: { icon: 'trending-up', labelKey: 'progress' },
+  SettingsTab: { icon: 'settings', labelKey: 'settings' },
 } as const;
 
 type TabProps = Pick<BottomTabBarProps, 'navigation'> & {

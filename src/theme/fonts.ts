@@ -11,6 +11,7 @@ import { NotoSansGurmukhi_700Bold } from '@expo-google-fonts/noto-sans-gurmukhi/
 import { NotoSansTamil_400Regular } from '@expo-google-fonts/noto-sans-tamil/400Regular';
 import { NotoSansTamil_700Bold } from '@expo-google-fonts/noto-sans-tamil/700Bold';
 import { loadAsync, type FontSource } from 'expo-font';
+import Lucide from 'lucide-static/font/lucide.ttf';
 
 import NotoSansArabic_400Regular from '../../assets/fonts/NotoSansArabic_400Regular.ttf';
 import NotoSansArabic_700Bold from '../../assets/fonts/NotoSansArabic_700Bold.ttf';
@@ -24,6 +25,10 @@ import type { Language } from '../domain/languages';
 import { getMinimumLineHeight, getOpticalScale, getTypeface, type Typeface } from './typefaces';
 
 export type FontWeight = 'regular' | 'semibold' | 'bold' | 'extrabold';
+
+export const ICON_FONT_FAMILY = 'Lucide';
+
+const ICON_FONT = { [ICON_FONT_FAMILY]: Lucide };
 
 const FONT_SOURCES: Record<Typeface, Record<string, FontSource>> = {
   Inter: { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, Inter_800ExtraBold },
@@ -59,8 +64,9 @@ export function getLineHeight(language: Language, fontSize: number): number {
   return Math.max(preferredHeight, Math.ceil(fontSize * getMinimumLineHeight(language)));
 }
 
-/** Loads Inter and the fonts of `languages`. */
+/** Loads the icon font, Inter and the fonts of `languages`. */
 export async function loadFonts(languages: readonly Language[]): Promise<void> {
   const typefaces = new Set<Typeface>(['Inter', ...languages.map(getTypeface)]);
-  await Promise.all([...typefaces].map((typeface) => loadAsync(FONT_SOURCES[typeface])));
+  const textFonts = [...typefaces].map((typeface) => FONT_SOURCES[typeface]);
+  await Promise.all([ICON_FONT, ...textFonts].map((sources) => loadAsync(sources)));
 }

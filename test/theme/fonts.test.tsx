@@ -15,8 +15,9 @@ async function listLoadedFamilies(languages: Language[]): Promise<string[]> {
   return loadMock.mock.calls.flatMap(([sources]) => Object.keys(sources));
 }
 
-test('loads Inter and only the fonts of the given languages', async () => {
+test('loads the icon font, Inter and only the fonts of the given languages', async () => {
   expect(await listLoadedFamilies(['ur', 'fa', 'es'])).toEqual([
+    'Lucide',
     'Inter_400Regular',
     'Inter_600SemiBold',
     'Inter_700Bold',

@@ -1,7 +1,3 @@
-import Download from 'lucide-react-native/icons/download';
-import Pause from 'lucide-react-native/icons/pause';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,9 +11,14 @@ import { getPackMegabytes } from './packText';
 type Props = { pack: PackStoreState };
 
 const TRANSFER_BUTTONS = {
-  downloading: { action: 'pause', icon: Pause, labelKey: 'pack.pause', variant: 'tinted' },
-  paused: { action: 'download', icon: Download, labelKey: 'pack.resume', variant: 'primary' },
-  failed: { action: 'download', icon: RotateCw, labelKey: 'common.tryAgain', variant: 'primary' },
+  downloading: { action: 'pause', icon: 'pause', labelKey: 'pack.pause', variant: 'tinted' },
+  paused: { action: 'download', icon: 'download', labelKey: 'pack.resume', variant: 'primary' },
+  failed: {
+    action: 'download',
+    icon: 'rotate-cw',
+    labelKey: 'common.tryAgain',
+    variant: 'primary',
+  },
 } as const;
 
 function InstalledPackButtons({ pack }: Props) {
@@ -28,7 +29,7 @@ function InstalledPackButtons({ pack }: Props) {
     <>
       {pack.isUpdateAvailable && (
         <Button
-          icon={Download}
+          icon="download"
           label={t('pack.update', { size })}
           onPress={() => void pack.download()}
           testID="pack-update"
@@ -36,7 +37,7 @@ function InstalledPackButtons({ pack }: Props) {
       )}
       <Button
         variant="secondary"
-        icon={Trash}
+        icon="trash-2"
         label={t('pack.delete.action', { size })}
         onPress={() => setIsConfirming(true)}
         testID="pack-delete"

@@ -1,7 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CloudDownload from 'lucide-react-native/icons/cloud-download';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -70,7 +66,7 @@ export function PackPanel() {
     <Card testID="pack-panel" style={styles.card}>
       <View aria-live="polite">
         <Row
-          icon={isUpToDate ? CircleCheck : CloudDownload}
+          icon={isUpToDate ? 'circle-check' : 'cloud-download'}
           accent={isUpToDate ? 'success' : 'primary'}
           title={t('pack.title')}
           subtitle={statusText}
@@ -78,7 +74,10 @@ export function PackPanel() {
       </View>
       {hasProgress && <DownloadProgress pack={pack} />}
       {failureText && (
-        <Notice icon={failure.reason === 'offline' ? WifiOff : CircleAlert} message={failureText} />
+        <Notice
+          icon={failure.reason === 'offline' ? 'wifi-off' : 'circle-alert'}
+          message={failureText}
+        />
       )}
       <PackButtons pack={pack} />
       {hintKey && (

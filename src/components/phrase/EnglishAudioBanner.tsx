@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Download from 'lucide-react-native/icons/download';
 import { useTranslation } from 'react-i18next';
 
 import type { TestLanguage } from '../../domain/languages';
@@ -33,7 +32,7 @@ export function EnglishAudioBanner({ heardLanguage, isStatic }: Props) {
       <AppText variant="caption" style={styles.message}>
         {t('common.englishAudioBanner')}
       </AppText>
-      {!isStatic && <Icon icon={Download} color="warning" />}
+      {!isStatic && <Icon icon="download" color="warning" />}
     </Touchable>
   );
 }

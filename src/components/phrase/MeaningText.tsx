@@ -1,4 +1,3 @@
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { memo, type ComponentProps } from 'react';
 
 import { getTranslation } from '../../data/translations';
@@ -26,7 +25,7 @@ export function MeaningNote({ meaningId }: { meaningId: string }) {
   if (note === null) return null;
   return (
     <DirectionView language={meaningLanguage}>
-      <Notice icon={Lightbulb} message={note} language={meaningLanguage} />
+      <Notice icon="lightbulb" message={note} language={meaningLanguage} />
     </DirectionView>
   );
 }

@@ -1,14 +1,10 @@
 import type { TFunction } from 'i18next';
-import type { LucideIcon } from 'lucide-react-native';
-import AudioLines from 'lucide-react-native/icons/audio-lines';
-import Download from 'lucide-react-native/icons/download';
-import Play from 'lucide-react-native/icons/play';
-import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { usePhrasePlayback, type PlaybackRequest } from '../../hooks/usePhrasePlayback';
 import { Button } from '../ui/Button';
+import type { IconName } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 
 // No label changes while the clip plays: a screen reader would speak over it.
@@ -16,14 +12,14 @@ import { IconButton } from '../ui/IconButton';
 /** The icon, label and press handler of a play button, which can offer the download instead. */
 function getControlProps(
   playback: ReturnType<typeof usePhrasePlayback>,
-  playIcon: LucideIcon,
+  playIcon: IconName,
   playLabel: string,
   t: TFunction,
 ) {
   const { isPlaying, needsDownload, togglePlayback } = playback;
-  const idleIcon = needsDownload ? Download : playIcon;
+  const idleIcon = needsDownload ? 'download' : playIcon;
   return {
-    icon: isPlaying ? AudioLines : idleIcon,
+    icon: isPlaying ? 'audio-lines' : idleIcon,
     label: needsDownload ? t('common.downloadFrenchAudio') : playLabel,
     onPress: togglePlayback,
   };
@@ -35,7 +31,7 @@ export function PlayButton({ text, ...request }: PlaybackRequest & { text: strin
   const playback = usePhrasePlayback(request);
   return (
     <IconButton
-      {...getControlProps(playback, Play, t('common.playPhrase', { text }), t)}
+      {...getControlProps(playback, 'play', t('common.playPhrase', { text }), t)}
       variant={playback.isPlaying ? 'solid' : 'tinted'}
       testID="play"
     />
@@ -44,14 +40,14 @@ export function PlayButton({ text, ...request }: PlaybackRequest & { text: strin
 
 type LabelledProps = PlaybackRequest & {
   label: string;
-  icon?: LucideIcon;
+  icon?: IconName;
   isPill?: boolean;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
 export function LabelledPlayButton(props: LabelledProps) {
-  const { label, icon = Volume2, isPill = true, isDisabled, style, ...request } = props;
+  const { label, icon = 'volume-2', isPill = true, isDisabled, style, ...request } = props;
   const { t } = useTranslation();
   const playback = usePhrasePlayback(request);
   return (

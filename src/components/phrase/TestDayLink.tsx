@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import { useTranslation } from 'react-i18next';
 
 import { LinkCard } from '../ui/Row';
@@ -9,7 +8,7 @@ export function TestDayLink() {
   const navigation = useNavigation();
   return (
     <LinkCard
-      icon={ClipboardCheck}
+      icon="clipboard-check"
       title={t('common.testDay')}
       subtitle={t('common.testDayHint')}
       onPress={() => navigation.navigate('TestDay')}

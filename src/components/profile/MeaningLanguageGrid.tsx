@@ -1,4 +1,3 @@
-import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 
 import { MEANING_LANGUAGES, type MeaningLanguage, type TestLanguage } from '../../domain/languages';
@@ -23,7 +22,7 @@ export function MeaningLanguageGrid({ testLanguage, ...gridProps }: Props) {
         {...gridProps}
       />
       {testLanguage === 'fr' && (
-        <Notice icon={Info} accent="primary" message={t('common.frenchIsTestLanguage')} />
+        <Notice icon="info" accent="primary" message={t('common.frenchIsTestLanguage')} />
       )}
     </>
   );

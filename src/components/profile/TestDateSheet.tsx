@@ -1,5 +1,3 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -89,7 +87,7 @@ export function TestDateSheet({ onClose }: { onClose: () => void }) {
     <Sheet title={t('common.testDate.title')} onClose={onClose} footer={buttons}>
       <View style={styles.monthRow}>
         <IconButton
-          icon={ChevronLeft}
+          icon="chevron-left"
           variant="tinted"
           label={t('common.testDate.previousMonth')}
           isDirectional
@@ -100,7 +98,7 @@ export function TestDateSheet({ onClose }: { onClose: () => void }) {
           {formatDate(month, 'monthAndYear', interfaceLanguage)}
         </AppText>
         <IconButton
-          icon={ChevronRight}
+          icon="chevron-right"
           variant="tinted"
           label={t('common.testDate.nextMonth')}
           isDirectional

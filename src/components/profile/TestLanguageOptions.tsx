@@ -1,4 +1,3 @@
-import Download from 'lucide-react-native/icons/download';
 import { View } from 'react-native';
 
 import { getWording, SAMPLE_PHRASE_ID } from '../../data/content';
@@ -49,7 +48,7 @@ export function TestLanguageOptions({ label, selectedLanguage, onSelect }: Props
                 </AppText>
               </View>
               <View style={styles.trailing}>
-                {!isPlayable && <Icon icon={Download} color="secondary" />}
+                {!isPlayable && <Icon icon="download" color="secondary" />}
               </View>
             </RadioCard>
             {isPlayable && (

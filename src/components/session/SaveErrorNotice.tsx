@@ -1,4 +1,3 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -13,7 +12,7 @@ export function SaveErrorNotice({ onRetry, onExitPromptChange }: Props) {
   useAnnouncement(t('session.saveFailed'));
   return (
     <>
-      <Notice icon={TriangleAlert} accent="error" message={t('session.saveFailed')}>
+      <Notice icon="triangle-alert" accent="error" message={t('session.saveFailed')}>
         <Button variant="outline" isPill label={t('common.tryAgain')} onPress={onRetry} />
       </Notice>
       <ExitGuard messages="session.unsaved" onOpenChange={onExitPromptChange} />

@@ -1,5 +1,3 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleX from 'lucide-react-native/icons/circle-x';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -30,8 +28,8 @@ export function SessionPrompt({ prompt, answer, isClipPlaying, isCentered }: Pro
 
   const incorrectKey = answer?.chosenId === null ? 'drill.timeUp' : 'session.incorrect';
   const verdict = answer?.isCorrect
-    ? ({ icon: CircleCheck, color: 'success', text: t('session.correct') } as const)
-    : answer && ({ icon: CircleX, color: 'error', text: t(incorrectKey) } as const);
+    ? ({ icon: 'circle-check', color: 'success', text: t('session.correct') } as const)
+    : answer && ({ icon: 'circle-x', color: 'error', text: t(incorrectKey) } as const);
   const text = verdict?.text ?? prompt;
 
   useEffect(() => {

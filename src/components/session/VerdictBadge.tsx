@@ -1,5 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
-import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,7 +16,7 @@ export function VerdictBadge({ isCorrect }: { isCorrect: boolean }) {
       aria-label={t(isCorrect ? 'session.correctAnswer' : 'session.yourChoice')}
       style={[styles.badge, { backgroundColor: solid }]}
     >
-      <Icon icon={isCorrect ? Check : X} color="white" size={18} />
+      <Icon icon={isCorrect ? 'check' : 'x'} color="white" size={18} />
     </View>
   );
 }

@@ -8,7 +8,7 @@ import { useTheme } from '../../theme/ThemeContext';
 import { fontSize, palette, type Accent, type Theme } from '../../theme/tokens';
 
 type TextVariant = keyof typeof fontSize;
-export type TextColor = Accent | 'default' | 'secondary' | 'white';
+export type TextColor = Accent | 'default' | 'secondary' | 'white' | 'asphalt';
 
 type Props = TextProps & {
   variant?: TextVariant;
@@ -36,7 +36,7 @@ const RIGHT_TO_LEFT_MARK = '\u200F';
 export function getTextColor(theme: Theme, color: TextColor): string {
   if (color === 'default') return theme.text;
   if (color === 'secondary') return theme.secondaryText;
-  if (color === 'white') return palette.white;
+  if (color === 'white' || color === 'asphalt') return palette[color];
   return theme[color].text;
 }
 

@@ -1,10 +1,9 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { minimumHeight, radius, spacing } from '../../theme/tokens';
 import { AppText, type TextColor } from './AppText';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
 type Variant = 'primary' | 'secondary' | 'tinted' | 'outline' | 'plain' | 'danger';
@@ -15,7 +14,7 @@ type Props = {
   variant?: Variant;
   /** A pill is the smaller, fully rounded size for secondary actions. */
   isPill?: boolean;
-  icon?: LucideIcon;
+  icon?: IconName;
   isDisabled?: boolean;
   accessibilityLabel?: string;
   /** Limits the text size of a button in a header. */

@@ -1,5 +1,3 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -24,7 +22,7 @@ export function Header({ title, exit = 'back', children }: Props) {
     <View style={[styles.header, exit !== 'none' && styles.withExit]}>
       {exit !== 'none' && (
         <IconButton
-          icon={exit === 'back' ? ChevronLeft : X}
+          icon={exit === 'back' ? 'chevron-left' : 'x'}
           label={t(`common.${exit}`)}
           onPress={goBack}
           isDirectional

@@ -1,11 +1,10 @@
-import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../theme/ThemeContext';
 import { radius, type Accent } from '../../theme/tokens';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 
-type Props = { icon: LucideIcon; accent?: Accent };
+type Props = { icon: IconName; accent?: Accent };
 
 export function IconTile({ icon, accent = 'primary' }: Props) {
   return (

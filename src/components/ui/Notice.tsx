@@ -1,4 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,10 +5,10 @@ import type { Language } from '../../domain/languages';
 import { useTheme } from '../../theme/ThemeContext';
 import { radius, spacing, type Accent } from '../../theme/tokens';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 
 type Props = {
-  icon: LucideIcon;
+  icon: IconName;
   message: string;
   title?: string;
   accent?: Accent;

@@ -1,5 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +6,7 @@ import { useIsLargeText } from '../../hooks/useScreenSize';
 import { spacing, type Accent } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { PressableCard } from './Card';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 
 export type RowProps = {
@@ -18,7 +16,7 @@ export type RowProps = {
   language?: Language;
   /** Overrides `language` for `subtitle`. */
   subtitleLanguage?: Language;
-  icon?: LucideIcon;
+  icon?: IconName;
   accent?: Accent;
   /** A picture in the position of the icon. */
   leading?: ReactNode;
@@ -50,7 +48,7 @@ export function Row(props: RowProps) {
 }
 
 export function Chevron() {
-  return <Icon icon={ChevronRight} color="secondary" isDirectional />;
+  return <Icon icon="chevron-right" color="secondary" isDirectional />;
 }
 
 type LinkCardProps = RowProps & { onPress: () => void; testID?: string };

@@ -1,4 +1,3 @@
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
@@ -43,7 +42,7 @@ export function Sheet({ title, onClose, footer, children }: Props) {
             >
               {title}
             </AppText>
-            <IconButton icon={X} label={t('common.close')} onPress={onClose} testID="close-sheet" />
+            <IconButton icon="x" label={t('common.close')} onPress={onClose} testID="close-sheet" />
           </View>
           <ScrollView
             {...scrollViewProps}

@@ -1,4 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +5,7 @@ import { useIsLargeText } from '../../hooks/useScreenSize';
 import { spacing, type Accent } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { PressableCard } from './Card';
+import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 
 /** Puts cards that have `flex: 1` side by side, or stacks them when the text is large. */
@@ -20,7 +20,7 @@ export function TileRow({ gap = spacing.md, children }: { gap?: number; children
 }
 
 type LinkTileProps = {
-  icon: LucideIcon;
+  icon: IconName;
   accent: Accent;
   title: string;
   subtitle: string;

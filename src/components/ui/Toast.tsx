@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -31,7 +30,7 @@ export function Toast() {
   if (!message) return null;
   return (
     <RiseIn role="alert" style={[styles.toast, { top: insets.top + spacing.xs }]}>
-      <Icon icon={CircleAlert} color="white" />
+      <Icon icon="circle-alert" color="white" />
       <AppText variant="small" weight="semibold" color="white" style={styles.message}>
         {message}
       </AppText>

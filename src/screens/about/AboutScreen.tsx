@@ -1,11 +1,3 @@
-import AudioLines from 'lucide-react-native/icons/audio-lines';
-import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
-import Info from 'lucide-react-native/icons/info';
-import Languages from 'lucide-react-native/icons/languages';
-import Mic from 'lucide-react-native/icons/mic';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import Wifi from 'lucide-react-native/icons/wifi';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,18 +17,18 @@ const NOTE_GROUPS = [
     titleKey: 'about.notesTitle',
     accent: 'primary',
     notes: [
-      { key: 'about.notes.voices', icon: AudioLines },
-      { key: 'about.notes.translations', icon: Languages },
-      { key: 'about.notes.answers', icon: ClipboardPen },
+      { key: 'about.notes.voices', icon: 'audio-lines' },
+      { key: 'about.notes.translations', icon: 'languages' },
+      { key: 'about.notes.answers', icon: 'clipboard-pen' },
     ],
   },
   {
     titleKey: 'about.privacyTitle',
     accent: 'success',
     notes: [
-      { key: 'about.privacy.data', icon: ShieldCheck },
-      { key: 'about.privacy.speech', icon: Mic },
-      { key: 'about.privacy.network', icon: Wifi },
+      { key: 'about.privacy.data', icon: 'shield-check' },
+      { key: 'about.privacy.speech', icon: 'mic' },
+      { key: 'about.privacy.network', icon: 'wifi' },
     ],
   },
 ] as const;
@@ -56,8 +48,8 @@ export function AboutScreen() {
           {t('about.version', { version: device.getAppVersion() })}
         </AppText>
       </View>
-      <Notice icon={Info} accent="primary" message={t('common.notAffiliated')} />
-      <Notice icon={TriangleAlert} message={t('practise.notWhileDriving')} />
+      <Notice icon="info" accent="primary" message={t('common.notAffiliated')} />
+      <Notice icon="triangle-alert" message={t('practise.notWhileDriving')} />
       {NOTE_GROUPS.map(({ titleKey, accent, notes }) => (
         <RowGroup key={titleKey} title={t(titleKey)}>
           {notes.map(({ key, icon }) => (

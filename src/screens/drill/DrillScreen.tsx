@@ -1,4 +1,3 @@
-import Pause from 'lucide-react-native/icons/pause';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -53,7 +52,7 @@ export function DrillScreen() {
   const header = (
     <SessionHeader itemIndex={itemIndex} itemCount={questions.length}>
       <IconButton
-        icon={Pause}
+        icon="pause"
         variant="tinted"
         label={t('drill.pause')}
         onPress={pauseDrill}

@@ -1,7 +1,4 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
-import UserRoundX from 'lucide-react-native/icons/user-round-x';
-import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -67,18 +64,20 @@ export function BriefingScreen() {
       <RouteStepper level={testLevel} />
       <Card style={styles.rules}>
         <Row
-          icon={UserRoundX}
+          icon="user-round-x"
           accent="warning"
           title={t(`fullTest.briefing.languageRule.${testLanguage}`)}
           subtitle={t('fullTest.briefing.languageHint')}
         />
         <Row
-          {...(isCompact ? { leading: sampleButton } : { icon: Volume2, trailing: sampleButton })}
+          {...(isCompact
+            ? { leading: sampleButton }
+            : { icon: 'volume-2', trailing: sampleButton })}
           title={t('fullTest.briefing.onePlayRule')}
           subtitle={t('fullTest.briefing.onePlayHint')}
         />
         <Row
-          icon={MessageCircleQuestionMark}
+          icon="message-circle-question-mark"
           accent="success"
           title={t('fullTest.briefing.repeatRule')}
           subtitle={t('fullTest.briefing.repeatHint')}

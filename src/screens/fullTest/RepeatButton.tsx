@@ -1,4 +1,3 @@
-import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -29,7 +28,7 @@ export function RepeatButton({ remainingCount, isDisabled, onPress }: Props) {
       testID="repeat"
       style={[styles.button, isDisabled && styles.disabled]}
     >
-      <Icon icon={MessageCircleQuestionMark} color="warning" size={24} />
+      <Icon icon="message-circle-question-mark" color="warning" size={24} />
       <View style={styles.texts}>
         <AppText language={testLanguage} variant="small" weight="bold" maxFontSizeMultiplier={1.4}>
           {quoteText(sentence, testLanguage)}

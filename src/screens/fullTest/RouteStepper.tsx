@@ -2,8 +2,9 @@ import { Fragment } from 'react';
 import { View } from 'react-native';
 
 import { SECTION_STYLES } from '../../components/phrase/sectionStyles';
+import { Icon } from '../../components/ui/Icon';
 import { getSectionIds, type CollectionId, type Level } from '../../domain/content';
-import { createThemedStyles, useTheme } from '../../theme/ThemeContext';
+import { createThemedStyles } from '../../theme/ThemeContext';
 import { palette, radius } from '../../theme/tokens';
 
 type Props = {
@@ -12,18 +13,17 @@ type Props = {
   currentSectionId?: CollectionId;
 };
 
+const ICON_COLORS = { done: 'white', current: 'asphalt', ahead: 'primary' } as const;
+
 /** Decorative: the header names the current section. */
 export function RouteStepper({ level, currentSectionId }: Props) {
   const styles = useStyles();
-  const theme = useTheme();
   const sectionIds = getSectionIds(level);
   const currentIndex = sectionIds.findIndex((sectionId) => sectionId === currentSectionId);
-  const iconColors = { done: palette.white, current: palette.asphalt, ahead: theme.primary.text };
 
   return (
     <View aria-hidden style={styles.row}>
       {sectionIds.map((sectionId, index) => {
-        const SectionIcon = SECTION_STYLES[sectionId].icon;
         const pendingState = index === currentIndex ? 'current' : 'ahead';
         const state = index < currentIndex ? 'done' : pendingState;
         return (
@@ -32,7 +32,7 @@ export function RouteStepper({ level, currentSectionId }: Props) {
               <View style={[styles.link, state === 'ahead' ? styles.ahead : styles.done]} />
             )}
             <View style={[styles.stop, styles[state]]}>
-              <SectionIcon size={16} color={iconColors[state]} />
+              <Icon icon={SECTION_STYLES[sectionId].icon} size={16} color={ICON_COLORS[state]} />
             </View>
           </Fragment>
         );

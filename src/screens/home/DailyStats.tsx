@@ -1,15 +1,10 @@
-import type { LucideIcon } from 'lucide-react-native';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Flame from 'lucide-react-native/icons/flame';
-import Sparkles from 'lucide-react-native/icons/sparkles';
-import Target from 'lucide-react-native/icons/target';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
-import { Icon } from '../../components/ui/Icon';
+import { Icon, type IconName } from '../../components/ui/Icon';
 import { Notice } from '../../components/ui/Notice';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { TileRow } from '../../components/ui/TileRow';
@@ -24,7 +19,7 @@ import { useProgress } from '../../hooks/useProgress';
 import { spacing, type Accent } from '../../theme/tokens';
 
 type StatProps = {
-  icon: LucideIcon;
+  icon: IconName;
   accent: Accent;
   value: ReactNode;
   label: string;
@@ -62,13 +57,13 @@ export function DailyStats() {
   if (studyDays.length === 0) {
     return (
       <Notice
-        icon={Sparkles}
+        icon="sparkles"
         accent="primary"
         title={t('home.welcomeTitle')}
         message={t('home.welcomeMessage')}
       >
         <View style={styles.valueRow}>
-          <Icon icon={Flame} color="warning" size={16} />
+          <Icon icon="flame" color="warning" size={16} />
           <AppText variant="small" weight="semibold" testID="streak">
             {t('home.dayCount', { count: currentDayCount })}
           </AppText>
@@ -83,7 +78,7 @@ export function DailyStats() {
   return (
     <TileRow>
       <Stat
-        icon={Flame}
+        icon="flame"
         accent="warning"
         value={streakValue}
         label={
@@ -91,7 +86,7 @@ export function DailyStats() {
         }
       />
       <Stat
-        icon={isMet ? CircleCheck : Target}
+        icon={isMet ? 'circle-check' : 'target'}
         accent="success"
         value={
           <AppText

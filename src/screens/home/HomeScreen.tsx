@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import CarFront from 'lucide-react-native/icons/car-front';
-import Headphones from 'lucide-react-native/icons/headphones';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -72,7 +70,7 @@ export function HomeScreen() {
       <EnglishAudioBanner heardLanguage={heardLanguage} />
       <TileRow>
         <LinkTile
-          icon={Headphones}
+          icon="headphones"
           accent="success"
           title={t('home.quickQuiz')}
           subtitle={t('common.instructionCount', { count: QUICK_QUIZ_LENGTH })}
@@ -80,7 +78,7 @@ export function HomeScreen() {
           testID="quick-quiz"
         />
         <LinkTile
-          icon={CarFront}
+          icon="car-front"
           accent="test"
           title={t('common.modes.full')}
           subtitle={

@@ -1,4 +1,3 @@
-import Flag from 'lucide-react-native/icons/flag';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Path, Rect } from 'react-native-svg';
 
@@ -38,7 +37,7 @@ export function MasteryRoad({ ratio }: { ratio: number }) {
           />
         </Svg>
       </View>
-      <Icon icon={Flag} color="white" size={18} />
+      <Icon icon="flag" color="white" size={18} />
     </View>
   );
 }

@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Hand from 'lucide-react-native/icons/hand';
-import Mic from 'lucide-react-native/icons/mic';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -38,7 +36,7 @@ export function LearnOverview() {
       </View>
       <TileRow>
         <LinkTile
-          icon={Hand}
+          icon="hand"
           accent="warning"
           title={t('learn.handSignals')}
           subtitle={t('learn.signalCount', { count: getMeanings(testLevel, 'signals').length })}
@@ -46,7 +44,7 @@ export function LearnOverview() {
           testID="hand-signals"
         />
         <LinkTile
-          icon={Mic}
+          icon="mic"
           accent="test"
           title={t('learn.phrasesYouSay')}
           subtitle={t('common.phraseCount', { count: speechPhraseCount })}

@@ -1,4 +1,3 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,7 +9,7 @@ export function MasteredBadge() {
   const { t } = useTranslation();
   return (
     <View style={styles.badge}>
-      <Icon icon={CircleCheck} color="success" size={14} />
+      <Icon icon="circle-check" color="success" size={14} />
       <AppText variant="caption" weight="semibold" color="success" style={styles.label}>
         {t('learn.mastered')}
       </AppText>

@@ -1,6 +1,4 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -45,7 +43,7 @@ export function PhraseScreen({ route }: StaticScreenProps<{ phraseId: string }>)
 
   const footer = progress.isKnown ? (
     <View style={styles.known}>
-      <Icon icon={CircleCheck} color="success" />
+      <Icon icon="circle-check" color="success" />
       <AppText
         weight="semibold"
         color="success"
@@ -64,7 +62,7 @@ export function PhraseScreen({ route }: StaticScreenProps<{ phraseId: string }>)
   ) : (
     <Button
       variant="secondary"
-      icon={Check}
+      icon="check"
       label={t('learn.markKnown')}
       onPress={() => toggleFlag('isKnown')}
       testID="mark-known"

@@ -1,4 +1,3 @@
-import Snail from 'lucide-react-native/icons/snail';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -33,7 +32,7 @@ export function PlaybackGrid({ phraseId }: { phraseId: string }) {
             phraseId={phraseId}
             voice={voice}
             speed={speed}
-            icon={speed === 'slow' ? Snail : undefined}
+            icon={speed === 'slow' ? 'snail' : undefined}
             label={t(speed === 'slow' ? `learn.slowVoices.${voice}` : `learn.voices.${voice}`)}
             isPill={false}
             style={[styles.button, isLargeText && styles.fullWidth]}

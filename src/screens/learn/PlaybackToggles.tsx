@@ -1,13 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import type { LucideIcon } from 'lucide-react-native';
-import Gauge from 'lucide-react-native/icons/gauge';
-import Snail from 'lucide-react-native/icons/snail';
-import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/ui/AppText';
-import { Icon } from '../../components/ui/Icon';
+import { Icon, type IconName } from '../../components/ui/Icon';
 import { Touchable } from '../../components/ui/Touchable';
 import type { Speed, Voice } from '../../domain/clip';
 import { useHeardLanguage, useProfile } from '../../hooks/useProfile';
@@ -38,14 +34,14 @@ export function PlaybackToggles({ voice, speed, onChange }: Props) {
   return (
     <>
       <TextButton
-        icon={UserRound}
+        icon="user-round"
         label={voiceLabel}
         aria-label={t('learn.voiceToggle', { value: voiceLabel })}
         onPress={() => onChange({ voice: voice === 'female' ? 'male' : 'female', speed })}
         testID="toggle-voice"
       />
       <TextButton
-        icon={isSlow ? Snail : Gauge}
+        icon={isSlow ? 'snail' : 'gauge'}
         label={speedLabel}
         aria-label={t('learn.speedToggle', { value: speedLabel })}
         onPress={() => onChange({ voice, speed: isSlow ? 'normal' : 'slow' })}
@@ -58,7 +54,7 @@ export function PlaybackToggles({ voice, speed, onChange }: Props) {
 type TextButtonProps = {
   label: string;
   onPress: () => void;
-  icon?: LucideIcon;
+  icon?: IconName;
   'aria-label'?: string;
   testID?: string;
 };

@@ -1,5 +1,3 @@
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
@@ -27,7 +25,7 @@ const ClearButton = memo(function ClearButton({ onPress }: { onPress: () => void
   return (
     <View style={styles.clearButton}>
       <IconButton
-        icon={X}
+        icon="x"
         size={20}
         color="secondary"
         label={t('learn.search.clear')}
@@ -67,7 +65,7 @@ export const SearchField = memo(function SearchField(props: Props) {
         ]}
       />
       <View style={styles.searchIcon}>
-        <Icon icon={Search} color="secondary" />
+        <Icon icon="search" color="secondary" />
       </View>
       {query !== '' && <ClearButton onPress={onClear} />}
     </View>

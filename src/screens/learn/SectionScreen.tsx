@@ -1,5 +1,4 @@
 import { useFocusEffect, useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import Headphones from 'lucide-react-native/icons/headphones';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
@@ -48,7 +47,7 @@ export function SectionScreen({ route }: StaticScreenProps<{ sectionId: SectionI
   const mainButton =
     wordings.length > 0 ? (
       <Button
-        icon={Headphones}
+        icon="headphones"
         label={t('learn.quizShown')}
         onPress={startQuiz}
         testID="quiz-shown"

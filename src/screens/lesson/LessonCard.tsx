@@ -1,7 +1,4 @@
 import { useFocusEffect } from '@react-navigation/native';
-import AudioLines from 'lucide-react-native/icons/audio-lines';
-import Snail from 'lucide-react-native/icons/snail';
-import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -22,8 +19,8 @@ import { radius, spacing } from '../../theme/tokens';
 import { PhraseOverview } from '../learn/PhraseOverview';
 
 const SPEED_BUTTONS = {
-  normal: { icon: Volume2, labelKey: 'common.listen' },
-  slow: { icon: Snail, labelKey: 'common.slow' },
+  normal: { icon: 'volume-2', labelKey: 'common.listen' },
+  slow: { icon: 'snail', labelKey: 'common.slow' },
 } as const;
 
 /** Plays its phrase when it appears. */
@@ -60,7 +57,7 @@ export function LessonCard({ meaning, phrase }: Wording) {
                 key={speed}
                 variant={isPlaying ? 'tinted' : 'outline'}
                 isPill
-                icon={isPlaying ? AudioLines : icon}
+                icon={isPlaying ? 'audio-lines' : icon}
                 label={t(labelKey)}
                 onPress={() => playPhrase(speed)}
                 style={styles.button}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -39,7 +38,7 @@ export function LevelScreen() {
         onSelect={(level) => updateProfile({ testLevel: level })}
       />
       <LinkCard
-        icon={CalendarDays}
+        icon="calendar-days"
         title={t('common.testDate.title')}
         subtitle={
           testDate

@@ -1,4 +1,3 @@
-import Languages from 'lucide-react-native/icons/languages';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -47,7 +46,7 @@ export function OnboardingStep({ stepNumber, title, subtitle, footer, children }
       <Button
         variant="tinted"
         isPill
-        icon={Languages}
+        icon="languages"
         label={nativeName}
         accessibilityLabel={`${t('common.appLanguage')}: ${nativeName}`}
         onPress={() => setIsPickerOpen(true)}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -42,7 +41,7 @@ export function TestLanguageScreen() {
       />
       {testLanguage === 'fr' && <PackPanel />}
       <Notice
-        icon={UserRoundX}
+        icon="user-round-x"
         title={t('onboarding.testLanguage.ruleTitle')}
         message={t('onboarding.testLanguage.ruleMessage')}
       />

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Headphones from 'lucide-react-native/icons/headphones';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -35,7 +34,7 @@ export function PractiseScreen() {
       <EnglishAudioBanner heardLanguage={useHeardLanguage()} />
       <Card style={styles.quizCard}>
         <Row
-          icon={Headphones}
+          icon="headphones"
           accent="success"
           title={t('common.modes.quiz')}
           subtitle={t('practise.quizHint')}

@@ -1,5 +1,3 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Shuffle from 'lucide-react-native/icons/shuffle';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -33,7 +31,7 @@ export function SectionPicker({ sectionIds, sectionId, onChange }: Props) {
     const meanings = id ? getMeanings(testLevel, id) : getInstructions(testLevel);
     const percent = toPercent(summarizeMastery(meanings, progressMap).ratio);
     return {
-      ...(id ? SECTION_STYLES[id] : { icon: Shuffle }),
+      ...(id ? SECTION_STYLES[id] : { icon: 'shuffle' as const }),
       title: id ? t(`common.sections.${id}`) : t('practise.allSections'),
       subtitle: t('common.percentMastered', { percent }),
     };
@@ -42,7 +40,10 @@ export function SectionPicker({ sectionIds, sectionId, onChange }: Props) {
   return (
     <>
       <PressableCard onPress={() => setIsOpen(true)} testID="section-picker" style={styles.option}>
-        <Row {...getRowProps(sectionId)} trailing={<Icon icon={ChevronDown} color="secondary" />} />
+        <Row
+          {...getRowProps(sectionId)}
+          trailing={<Icon icon="chevron-down" color="secondary" />}
+        />
       </PressableCard>
       {isOpen && (
         <Sheet title={t('practise.section')} onClose={() => setIsOpen(false)}>

@@ -1,9 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Hand from 'lucide-react-native/icons/hand';
-import Headphones from 'lucide-react-native/icons/headphones';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Timer from 'lucide-react-native/icons/timer';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,11 +7,11 @@ import type { Attempt } from '../../domain/attempt';
 import { useAttemptCaption } from './useAttemptCaption';
 
 const APPEARANCES = {
-  passed: { icon: CircleCheck, accent: 'success', labelKey: 'session.result.passed' },
-  notPassed: { icon: RotateCcw, accent: 'warning', labelKey: 'session.result.notPassed' },
-  quiz: { icon: Headphones, accent: 'primary', labelKey: 'common.modes.quiz' },
-  drill: { icon: Timer, accent: 'primary', labelKey: 'common.modes.drill' },
-  signals: { icon: Hand, accent: 'primary', labelKey: 'common.modes.signals' },
+  passed: { icon: 'circle-check', accent: 'success', labelKey: 'session.result.passed' },
+  notPassed: { icon: 'rotate-ccw', accent: 'warning', labelKey: 'session.result.notPassed' },
+  quiz: { icon: 'headphones', accent: 'primary', labelKey: 'common.modes.quiz' },
+  drill: { icon: 'timer', accent: 'primary', labelKey: 'common.modes.drill' },
+  signals: { icon: 'hand', accent: 'primary', labelKey: 'common.modes.signals' },
 } as const;
 
 export const AttemptRow = memo(function AttemptRow({ attempt }: { attempt: Attempt }) {

@@ -1,6 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
-import TimerOff from 'lucide-react-native/icons/timer-off';
-import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,11 +12,11 @@ import { useTheme } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
 
 const ANSWER_LINES = {
-  correct: { icon: Check, accent: 'success', labelKey: 'session.correct' },
-  correctAnswer: { icon: Check, accent: 'success', labelKey: 'session.correctAnswer' },
-  wrongChoice: { icon: X, accent: 'error', labelKey: 'session.yourChoice' },
-  removedChoice: { icon: X, accent: 'error', labelKey: 'session.incorrect' },
-  timedOut: { icon: TimerOff, accent: 'warning', labelKey: 'progress.review.timedOut' },
+  correct: { icon: 'check', accent: 'success', labelKey: 'session.correct' },
+  correctAnswer: { icon: 'check', accent: 'success', labelKey: 'session.correctAnswer' },
+  wrongChoice: { icon: 'x', accent: 'error', labelKey: 'session.yourChoice' },
+  removedChoice: { icon: 'x', accent: 'error', labelKey: 'session.incorrect' },
+  timedOut: { icon: 'timer-off', accent: 'warning', labelKey: 'progress.review.timedOut' },
 } as const;
 
 type AnswerLineProps = { kind: keyof typeof ANSWER_LINES; meaningId?: string };

@@ -1,6 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
-import Flame from 'lucide-react-native/icons/flame';
-import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -31,7 +28,7 @@ type DayStatus = keyof typeof STATUS_LABEL_KEYS;
 function StatusSymbol({ status }: { status: DayStatus }) {
   const styles = useStyles();
   if (status === 'partial') return <View style={styles.dot} />;
-  return <Icon icon={Check} color="white" size={15} />;
+  return <Icon icon="check" color="white" size={15} />;
 }
 
 function DayCell({ date, itemsAnswered }: { date: LocalDate; itemsAnswered: number }) {
@@ -89,7 +86,7 @@ function StreakFigure({ kind, dayCount }: { kind: 'current' | 'best'; dayCount: 
   return (
     <View accessible testID={`${kind}-streak`} style={styles.fill}>
       <View style={styles.streakValue}>
-        <Icon icon={isCurrent ? Flame : Trophy} color={isCurrent ? 'warning' : 'test'} />
+        <Icon icon={isCurrent ? 'flame' : 'trophy'} color={isCurrent ? 'warning' : 'test'} />
         <AppText variant="heading" style={styles.fill}>
           {t('home.dayCount', { count: dayCount })}
         </AppText>

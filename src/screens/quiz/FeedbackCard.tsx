@@ -1,4 +1,3 @@
-import Ear from 'lucide-react-native/icons/ear';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -99,7 +98,7 @@ export function FeedbackCard({ session, question }: Props) {
             <LabelledPlayButton
               phraseId={wrongChoice.phrases[0].id}
               language={language}
-              icon={Ear}
+              icon="ear"
               label={t('session.yourChoice')}
               style={styles.button}
             />

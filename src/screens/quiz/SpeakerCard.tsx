@@ -1,6 +1,3 @@
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Snail from 'lucide-react-native/icons/snail';
-import Volume2 from 'lucide-react-native/icons/volume-2';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -30,7 +27,7 @@ export const SpeakerCard = memo(function SpeakerCard({ isPlaying, onPlay }: Prop
     <View style={styles.card}>
       {!isCompact && (
         <Touchable aria-label={t('common.play')} onPress={() => onPlay()} style={styles.speaker}>
-          <Icon icon={Volume2} size={38} color="white" />
+          <Icon icon="volume-2" size={38} color="white" />
         </Touchable>
       )}
       <Waveform isPlaying={isPlaying} color={theme.primary.fill} />
@@ -38,7 +35,7 @@ export const SpeakerCard = memo(function SpeakerCard({ isPlaying, onPlay }: Prop
         <Button
           variant="outline"
           isPill
-          icon={RotateCcw}
+          icon="rotate-ccw"
           label={t('session.replay')}
           onPress={() => onPlay()}
           testID="replay"
@@ -47,7 +44,7 @@ export const SpeakerCard = memo(function SpeakerCard({ isPlaying, onPlay }: Prop
         <Button
           variant="outline"
           isPill
-          icon={Snail}
+          icon="snail"
           label={t('common.slow')}
           onPress={() => onPlay('slow')}
           style={styles.button}

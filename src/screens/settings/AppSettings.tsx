@@ -1,7 +1,4 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Info from 'lucide-react-native/icons/info';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -33,7 +30,7 @@ export function AppSettings() {
     <>
       <RowGroup title={t('settings.groups.app')}>
         <LinkRow
-          icon={Info}
+          icon="info"
           title={t('about.title')}
           subtitle={t('about.version', { version: device.getAppVersion() })}
           onPress={() => navigation.navigate('About')}
@@ -42,11 +39,11 @@ export function AppSettings() {
         {/* The result replaces the row, so it is in view without scrolling. */}
         {resetStatus === 'done' ? (
           <View style={styles.result}>
-            <Notice icon={CircleCheck} accent="success" message={t('settings.reset.done')} />
+            <Notice icon="circle-check" accent="success" message={t('settings.reset.done')} />
           </View>
         ) : (
           <LinkRow
-            icon={RotateCcw}
+            icon="rotate-ccw"
             accent="error"
             title={t('settings.reset.action')}
             onPress={() => setResetStatus('confirming')}

@@ -1,5 +1,3 @@
-import Globe from 'lucide-react-native/icons/globe';
-import Languages from 'lucide-react-native/icons/languages';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,7 +19,7 @@ export function LanguageSettings() {
     <>
       <RowGroup title={t('settings.groups.languages')}>
         <LinkRow
-          icon={Languages}
+          icon="languages"
           accent="test"
           title={t('settings.meaningLanguage')}
           subtitle={LANGUAGE_DETAILS[meaningLanguage].nativeName}
@@ -30,7 +28,7 @@ export function LanguageSettings() {
           testID="setting-meaning-language"
         />
         <LinkRow
-          icon={Globe}
+          icon="globe"
           accent="test"
           title={t('common.appLanguage')}
           subtitle={LANGUAGE_DETAILS[interfaceLanguage].nativeName}

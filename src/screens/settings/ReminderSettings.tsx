@@ -1,6 +1,3 @@
-import Bell from 'lucide-react-native/icons/bell';
-import BellOff from 'lucide-react-native/icons/bell-off';
-import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -28,7 +25,7 @@ function FailureNotice({ failure }: { failure: ReminderFailure }) {
 
   if (failure === 'failed') {
     return (
-      <Notice icon={BellOff} message={message}>
+      <Notice icon="bell-off" message={message}>
         <Button
           variant="outline"
           label={t('common.tryAgain')}
@@ -40,7 +37,7 @@ function FailureNotice({ failure }: { failure: ReminderFailure }) {
     );
   }
   return (
-    <Notice icon={BellOff} title={message} message={t('settings.reminder.deniedHint')}>
+    <Notice icon="bell-off" title={message} message={t('settings.reminder.deniedHint')}>
       <Button
         variant="outline"
         label={t('common.openSettings')}
@@ -63,7 +60,7 @@ export function ReminderSettings() {
     <>
       <RowGroup title={t('settings.groups.reminder')}>
         <SwitchRow
-          icon={Bell}
+          icon="bell"
           accent="warning"
           title={t('settings.reminder.title')}
           subtitle={t('settings.reminder.hint')}
@@ -74,7 +71,7 @@ export function ReminderSettings() {
         />
         {reminderOn && (
           <LinkRow
-            icon={Clock}
+            icon="clock"
             accent="warning"
             title={t('settings.reminder.time')}
             subtitle={formatTime(reminderTime, interfaceLanguage)}

@@ -1,5 +1,3 @@
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -55,7 +53,7 @@ export function ReminderTimeSheet({ onClose }: { onClose: () => void }) {
       {STEPPERS.map(({ unit, minuteCount }) => (
         <Card key={unit} style={styles.stepper}>
           <IconButton
-            icon={Minus}
+            icon="minus"
             variant="tinted"
             label={t(`settings.timePicker.${unit}Earlier`)}
             onPress={() => setTime(addMinutes(time, -minuteCount))}
@@ -64,7 +62,7 @@ export function ReminderTimeSheet({ onClose }: { onClose: () => void }) {
             {t(`settings.timePicker.${unit}`)}
           </AppText>
           <IconButton
-            icon={Plus}
+            icon="plus"
             variant="tinted"
             label={t(`settings.timePicker.${unit}Later`)}
             onPress={() => setTime(addMinutes(time, minuteCount))}

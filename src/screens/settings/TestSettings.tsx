@@ -1,8 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import CarFront from 'lucide-react-native/icons/car-front';
-import CloudDownload from 'lucide-react-native/icons/cloud-download';
-import Speech from 'lucide-react-native/icons/speech';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -31,14 +27,14 @@ export function TestSettings() {
     <>
       <RowGroup title={t('settings.groups.test')}>
         <LinkRow
-          icon={CarFront}
+          icon="car-front"
           title={t('settings.level')}
           subtitle={t(`common.levels.${testLevel}.title`)}
           onPress={() => setOpenSheet('level')}
           testID="setting-level"
         />
         <LinkRow
-          icon={CalendarDays}
+          icon="calendar-days"
           title={t('common.testDate.title')}
           subtitle={
             testDate ? formatDate(testDate, 'long', interfaceLanguage) : t('common.testDate.set')
@@ -47,7 +43,7 @@ export function TestSettings() {
           testID="setting-test-date"
         />
         <LinkRow
-          icon={Speech}
+          icon="speech"
           title={t('settings.testLanguage')}
           subtitle={t(`common.testLanguages.${testLanguage}`)}
           onPress={() => setOpenSheet('language')}
@@ -55,7 +51,7 @@ export function TestSettings() {
         />
         {testLanguage === 'en' && (
           <LinkRow
-            icon={CloudDownload}
+            icon="cloud-download"
             title={t('pack.title')}
             subtitle={packStatusText}
             onPress={() => navigation.navigate('FrenchPack')}

@@ -1,4 +1,3 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -70,7 +69,7 @@ export function SignalCard({ meaning }: Props) {
           <MeaningPicture meaning={meaning} borderRadius={0} />
         )}
         <View style={styles.flipIcon}>
-          <Icon icon={RefreshCw} size={14} color="secondary" />
+          <Icon icon="refresh-cw" size={14} color="secondary" />
         </View>
       </Touchable>
       {isFlipped && (

@@ -1,5 +1,3 @@
-import Mic from 'lucide-react-native/icons/mic';
-import Square from 'lucide-react-native/icons/square';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -45,8 +43,7 @@ export function MicrophoneButton({ isListening, isRetry, onPress }: Props) {
             <Waveform isPlaying color={palette.white} />
           ) : (
             <Icon
-              icon={isListening ? Square : Mic}
-              isFilled={isListening}
+              icon={isListening ? 'square-filled' : 'mic'}
               color="white"
               size={diameter * 0.42}
             />

@@ -1,17 +1,13 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Ear from 'lucide-react-native/icons/ear';
-import Headphones from 'lucide-react-native/icons/headphones';
-import MicOff from 'lucide-react-native/icons/mic-off';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../components/ui/Notice';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 const NOTICE_STYLES = {
-  timeout: { icon: Ear, accent: 'warning' },
-  failed: { icon: CircleAlert, accent: 'error' },
-  denied: { icon: MicOff, accent: 'warning' },
-  unavailable: { icon: Headphones, accent: 'primary' },
+  timeout: { icon: 'ear', accent: 'warning' },
+  failed: { icon: 'circle-alert', accent: 'error' },
+  denied: { icon: 'mic-off', accent: 'warning' },
+  unavailable: { icon: 'headphones', accent: 'primary' },
 } as const;
 
 type Props = { status: keyof typeof NOTICE_STYLES };

@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
-import Mic from 'lucide-react-native/icons/mic';
 import { Fragment, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -69,10 +67,10 @@ function SpeechPhraseRow({ meaning, isPassed }: { meaning: Meaning; isPassed: bo
       </View>
       {isPassed ? (
         <View role="img" aria-label={t('speech.passedMark')}>
-          <IconTile icon={Check} accent="success" />
+          <IconTile icon="check" accent="success" />
         </View>
       ) : (
-        <IconTile icon={Mic} />
+        <IconTile icon="mic" />
       )}
     </PressableCard>
   );

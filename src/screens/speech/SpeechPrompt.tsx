@@ -1,4 +1,3 @@
-import Snail from 'lucide-react-native/icons/snail';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -30,7 +29,7 @@ export function SpeechPrompt({ meaning, phrase, isPlaybackDisabled }: Props) {
       <View style={styles.buttons}>
         <LabelledPlayButton {...playback} speed="normal" label={t('common.listen')} />
         {hasAudio && (
-          <LabelledPlayButton {...playback} speed="slow" icon={Snail} label={t('common.slow')} />
+          <LabelledPlayButton {...playback} speed="slow" icon="snail" label={t('common.slow')} />
         )}
       </View>
     </Card>

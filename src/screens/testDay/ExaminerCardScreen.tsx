@@ -1,4 +1,3 @@
-import SquareParking from 'lucide-react-native/icons/square-parking';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -31,7 +30,7 @@ export function ExaminerCardScreen() {
       header={<Header exit="close" title={t('testDay.card.title')} />}
       footer={<LabelledPlayButton phraseId={phrase.id} label={t('common.play')} isPill={false} />}
     >
-      <Notice icon={SquareParking} message={t('testDay.card.warning')} />
+      <Notice icon="square-parking" message={t('testDay.card.warning')} />
       <View style={styles.card}>
         <AppText
           variant="display"

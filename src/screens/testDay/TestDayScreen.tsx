@@ -1,8 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
-import IdCard from 'lucide-react-native/icons/id-card';
-import Languages from 'lucide-react-native/icons/languages';
-import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -36,7 +32,7 @@ export function TestDayScreen() {
       <SectionHeading title={t('testDay.whenLost.title')} hint={t('testDay.whenLost.message')} />
       <PhraseList phraseIds={GUIDE.whenLostPhraseIds} />
       <LinkCard
-        icon={IdCard}
+        icon="id-card"
         accent="warning"
         title={t('testDay.card.title')}
         subtitle={t('testDay.card.hint')}
@@ -54,7 +50,7 @@ export function TestDayScreen() {
         {TRANSLATOR_RULES.map(({ stage, isAllowed }) => (
           <Row
             key={stage}
-            icon={isAllowed ? Check : X}
+            icon={isAllowed ? 'check' : 'x'}
             accent={isAllowed ? 'success' : 'error'}
             title={t(`testDay.translator.${stage}`)}
             subtitle={t(`testDay.translator.${isAllowed ? 'allowed' : 'notAllowed'}`)}
@@ -62,7 +58,7 @@ export function TestDayScreen() {
         ))}
       </Card>
       <Notice
-        icon={Languages}
+        icon="languages"
         accent="primary"
         title={t('testDay.frenchExaminer.title')}
         message={t('testDay.frenchExaminer.message')}

@@ -1,7 +1,3 @@
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -47,7 +43,7 @@ export function VisitStep({ step, stepNumber }: Props) {
             {t(`testDay.steps.${step.id}.summary`)}
           </AppText>
         </View>
-        <Icon icon={isOpen ? ChevronUp : ChevronDown} color="secondary" />
+        <Icon icon={isOpen ? 'chevron-up' : 'chevron-down'} color="secondary" />
       </PressableCard>
       {isOpen && <StepDetails step={step} />}
     </View>
@@ -62,13 +58,13 @@ function StepDetails({ step }: { step: GuideStep }) {
     <RiseIn style={styles.details}>
       <AppText>{t(`testDay.steps.${step.id}.details`)}</AppText>
       <Notice
-        icon={Info}
+        icon="info"
         title={t(`testDay.steps.${step.id}.noticeTitle`)}
         message={t(`testDay.steps.${step.id}.notice`)}
       />
       {step.id === 'drive' && testLevel === 'G' && (
         <Notice
-          icon={CalendarClock}
+          icon="calendar-clock"
           accent="test"
           title={t('testDay.shortenedTest.title')}
           message={t('testDay.shortenedTest.message', {
