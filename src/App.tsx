@@ -10,6 +10,7 @@ import { Toast } from './components/ui/Toast';
 import type { Language } from './domain/languages';
 import { RuntimeContext } from './hooks/useRuntime';
 import { LanguageContext } from './i18n/LanguageContext';
+import { TranslatorProvider } from './i18n/TranslatorContext';
 import { RootNavigator } from './navigation/RootNavigator';
 import { CrashBoundary } from './screens/recovery/CrashBoundary';
 import { StartupFailureScreen } from './screens/recovery/StartupFailureScreen';
@@ -29,7 +30,9 @@ function Providers({ language, children }: { language: Language; children: React
         <ThemeContext value={theme}>
           <LanguageContext value={language}>
             <StatusBar style="auto" />
-            <DirectionView style={styles.root}>{children}</DirectionView>
+            <TranslatorProvider>
+              <DirectionView style={styles.root}>{children}</DirectionView>
+            </TranslatorProvider>
           </LanguageContext>
         </ThemeContext>
       </SafeAreaProvider>

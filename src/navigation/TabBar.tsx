@@ -1,11 +1,11 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../components/ui/AppText';
 import { Icon } from '../components/ui/Icon';
 import { Touchable } from '../components/ui/Touchable';
+import { useTranslator } from '../i18n/TranslatorContext';
 import { createThemedStyles } from '../theme/ThemeContext';
 import { spacing } from '../theme/tokens';
 import type { TabParams } from './types';
@@ -27,7 +27,7 @@ type TabProps = Pick<BottomTabBarProps, 'navigation'> & {
 // Memoised, because the bar renders again for every navigation inside a tab's stack.
 const Tab = memo(function Tab({ navigation, routeKey, routeName, isSelected }: TabProps) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { icon, labelKey } = TABS[routeName];
   const color = isSelected ? 'primary' : 'secondary';
 

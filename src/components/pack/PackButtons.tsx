@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useTranslator } from '../../i18n/TranslatorContext';
 import type { PackStoreState } from '../../store/packStore';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../ui/Button';
@@ -22,7 +22,7 @@ const TRANSFER_BUTTONS = {
 } as const;
 
 function InstalledPackButtons({ pack }: Props) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const [isConfirming, setIsConfirming] = useState(false);
   const size = getPackMegabytes(pack);
   return (
@@ -56,7 +56,7 @@ function InstalledPackButtons({ pack }: Props) {
 }
 
 export function PackButtons({ pack }: Props) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   if (pack.state === 'ready') return <InstalledPackButtons pack={pack} />;
   if (pack.state === 'absent') {
     return (

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { toPercent } from '../../domain/mastery';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import type { PackStatus } from '../../store/packStore';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
@@ -16,7 +16,7 @@ import { PackButtons } from './PackButtons';
 import { getFailureText, getPackMegabytes, getStatusText, toMegabytes } from './packText';
 
 function DownloadProgress({ pack }: { pack: PackStatus }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const ratio = pack.bytesTotal === 0 ? 0 : pack.bytesDone / pack.bytesTotal;
   const percent = toPercent(ratio);
   return (
@@ -51,7 +51,7 @@ function getHintKey({ state, isUpdateAvailable }: PackStatus) {
 
 /** The state of the French pack and every action on it. */
 export function PackPanel() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const pack = useStore(useRuntime().packStore);
   const { state, failure } = pack;
   const isUpToDate = state === 'ready' && !pack.isUpdateAvailable;

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import type { TestLanguage } from '../../domain/languages';
 import { useProfile } from '../../hooks/useProfile';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
@@ -18,7 +18,7 @@ type Props = {
 /** Renders only while a French test falls back to English audio. */
 export function EnglishAudioBanner({ heardLanguage, isStatic }: Props) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   if (useProfile().testLanguage === heardLanguage) return null;
   return (

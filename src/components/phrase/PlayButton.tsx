@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { usePhrasePlayback, type PlaybackRequest } from '../../hooks/usePhrasePlayback';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { Button } from '../ui/Button';
 import type { IconName } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
@@ -27,7 +27,7 @@ function getControlProps(
 
 /** A round play button. `text` is the phrase, for the accessibility label. */
 export function PlayButton({ text, ...request }: PlaybackRequest & { text: string }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const playback = usePhrasePlayback(request);
   return (
     <IconButton
@@ -48,7 +48,7 @@ type LabelledProps = PlaybackRequest & {
 
 export function LabelledPlayButton(props: LabelledProps) {
   const { label, icon = 'volume-2', isPill = true, isDisabled, style, ...request } = props;
-  const { t } = useTranslation();
+  const t = useTranslator();
   const playback = usePhrasePlayback(request);
   return (
     <Button

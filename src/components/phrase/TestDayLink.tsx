@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { LinkCard } from '../ui/Row';
 
 export function TestDayLink() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   return (
     <LinkCard

@@ -1,12 +1,11 @@
-import { useTranslation } from 'react-i18next';
-
 import { INTERFACE_LANGUAGES } from '../../domain/languages';
 import { useProfile, useUpdateProfile } from '../../hooks/useProfile';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { Sheet } from '../ui/Sheet';
 import { LanguageGrid } from './LanguageGrid';
 
 export function InterfaceLanguageSheet({ onClose }: { onClose: () => void }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const updateProfile = useUpdateProfile();
   return (
     <Sheet title={t('common.appLanguage')} onClose={onClose}>

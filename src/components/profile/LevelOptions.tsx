@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { LEVELS, type Level } from '../../domain/content';
 import { useIsLargeText } from '../../hooks/useScreenSize';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { spacing } from '../../theme/tokens';
 import { SpotPicture } from '../illustrations/SpotPicture';
 import { AppText } from '../ui/AppText';
@@ -11,7 +11,7 @@ import { RadioCard } from '../ui/Card';
 type Props = { label: string; selectedLevel: Level; onSelect: (level: Level) => void };
 
 export function LevelOptions({ label, selectedLevel, onSelect }: Props) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const isLargeText = useIsLargeText();
   return (
     <View role="radiogroup" aria-label={label} style={styles.options}>

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { MEANING_LANGUAGES, type MeaningLanguage, type TestLanguage } from '../../domain/languages';
 import { isMeaningLanguageAllowed } from '../../domain/profile';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { Notice } from '../ui/Notice';
 import { LanguageGrid } from './LanguageGrid';
 
@@ -13,7 +12,7 @@ type Props = {
 };
 
 export function MeaningLanguageGrid({ testLanguage, ...gridProps }: Props) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <>
       <LanguageGrid

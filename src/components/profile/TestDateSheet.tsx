@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getMonthStart, getMonthWeeks } from '../../domain/calendar';
 import { addMonths, parseLocalDate, type LocalDate } from '../../domain/localDate';
 import { useProfile, useToday, useUpdateProfile } from '../../hooks/useProfile';
 import { formatDate } from '../../i18n/dateFormat';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
@@ -19,7 +19,7 @@ import { Touchable } from '../ui/Touchable';
 /** Sets or clears the profile's test date: today or later. */
 export function TestDateSheet({ onClose }: { onClose: () => void }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslator();
   const today = useToday();
   const { testDate, interfaceLanguage } = useProfile();
   const updateProfile = useUpdateProfile();

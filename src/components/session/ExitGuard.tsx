@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 
 type Props = {
@@ -11,7 +11,7 @@ type Props = {
 
 /** While mounted, asks before every exit: the close button, Android back and the iOS swipe. */
 export function ExitGuard({ messages, onOpenChange }: Props) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
   usePreventRemove(true, ({ data }) => changePendingAction(data.action));

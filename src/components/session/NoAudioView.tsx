@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useGoBack } from '../../hooks/useGoBack';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Header } from '../ui/Header';
@@ -8,7 +7,7 @@ import { Screen } from '../ui/Screen';
 
 /** Ends a session whose clips cannot play. */
 export function NoAudioView() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const goBack = useGoBack();
   return (
     <Screen

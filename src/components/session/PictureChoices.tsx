@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsCompact, useIsLargeText } from '../../hooks/useScreenSize';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
 import { MeaningPicture } from '../phrase/MeaningPicture';
@@ -20,7 +20,7 @@ export function PictureChoices(props: Props) {
   const isCompact = useIsCompact();
   // A large caption does not fit in half of the width.
   const isList = useIsLargeText() && props.hasCaptions;
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <RiseIn style={styles.grid}>
       {props.question.choices.map((choice, index) => {

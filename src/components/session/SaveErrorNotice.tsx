@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { ExitGuard } from './ExitGuard';
@@ -8,7 +7,7 @@ import { ExitGuard } from './ExitGuard';
 type Props = { onRetry: () => void; onExitPromptChange?: (isOpen: boolean) => void };
 
 export function SaveErrorNotice({ onRetry, onExitPromptChange }: Props) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   useAnnouncement(t('session.saveFailed'));
   return (
     <>

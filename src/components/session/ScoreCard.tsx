@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Attempt } from '../../domain/attempt';
 import { getPassThreshold, isPassingScore } from '../../domain/fullTest';
 import { useIsCompact, useIsLargeText } from '../../hooks/useScreenSize';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { useTheme } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
@@ -20,7 +20,7 @@ export function getVerdict({ isPassed, correctCount, totalCount }: Attempt) {
 }
 
 export function ScoreCard({ attempt }: { attempt: Attempt }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const theme = useTheme();
   const isCompact = useIsCompact();
   const isLargeText = useIsLargeText();

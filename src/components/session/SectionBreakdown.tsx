@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { findWording } from '../../data/content';
 import { countCorrect, type AttemptItem } from '../../domain/attempt';
 import { SECTION_IDS } from '../../domain/content';
 import { useIsLargeText } from '../../hooks/useScreenSize';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -13,7 +13,7 @@ import { ProgressBar } from '../ui/ProgressBar';
 const STRONG_RATIO = 0.75;
 
 export function SectionBreakdown({ items }: { items: readonly AttemptItem[] }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const isLargeText = useIsLargeText();
   return (
     <Card style={styles.card}>

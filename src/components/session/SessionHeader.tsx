@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { Header } from '../ui/Header';
 import { PositionCounter } from '../ui/PositionCounter';
 import { ProgressBar } from '../ui/ProgressBar';
@@ -23,7 +23,7 @@ export const SessionHeader = memo(function SessionHeader({
   positionLabel,
   children,
 }: Props) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const position = itemIndex + 1;
   return (
     <Header exit="close" title={title}>

@@ -1,10 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Answer } from '../../domain/attempt';
 import { useServices } from '../../hooks/useRuntime';
 import { useIsCompact } from '../../hooks/useScreenSize';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -19,7 +19,7 @@ type Props = {
 };
 
 export function SessionPrompt({ prompt, answer, isClipPlaying, isCentered }: Props) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { device } = useServices();
   const isCompact = useIsCompact();
   const element = useRef<View>(null);

@@ -1,5 +1,4 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getWording } from '../../data/content';
@@ -7,6 +6,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useGoBack } from '../../hooks/useGoBack';
 import type { Session } from '../../hooks/useSession';
 import { useTapGuard } from '../../hooks/useTapGuard';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { Confetti } from '../illustrations/Confetti';
 import { SpotPicture } from '../illustrations/SpotPicture';
 import { PhraseRow } from '../phrase/PhraseRow';
@@ -25,7 +25,7 @@ export function SessionResult({ session }: { session: Session }) {
 }
 
 function ScoredResult({ session }: { session: Session }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   const goBack = useGoBack();
   const { attempt, answers } = session;

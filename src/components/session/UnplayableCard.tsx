@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { TestLanguage } from '../../domain/languages';
 import type { Question } from '../../domain/questions';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { spacing } from '../../theme/tokens';
 import { SpotPicture } from '../illustrations/SpotPicture';
 import { PhraseText } from '../phrase/PhraseText';
@@ -13,7 +13,7 @@ type Props = { question: Question; language: TestLanguage };
 
 /** The text of an instruction whose clip is missing or corrupt. */
 export function UnplayableCard({ question, language }: Props) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <Card style={styles.card}>
       <SpotPicture name="sound_off" />

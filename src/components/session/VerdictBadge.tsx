@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { useTheme } from '../../theme/ThemeContext';
 import { radius } from '../../theme/tokens';
 import { Icon } from '../ui/Icon';
@@ -8,7 +8,7 @@ import { Icon } from '../ui/Icon';
 export const BADGE_SIZE = 28;
 
 export function VerdictBadge({ isCorrect }: { isCorrect: boolean }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { solid } = useTheme()[isCorrect ? 'success' : 'error'];
   return (
     <View

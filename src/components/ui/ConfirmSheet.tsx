@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
@@ -15,7 +14,7 @@ type Props = {
 
 /** Asks before a destructive action. The safe button is last, where a double tap lands. */
 export function ConfirmSheet(props: Props) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { title, message, confirmLabel, cancelLabel = t('common.cancel'), onCancel } = props;
   const buttons = (
     <>

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useGoBack } from '../../hooks/useGoBack';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -16,7 +16,7 @@ type Props = {
 };
 
 export function Header({ title, exit = 'back', children }: Props) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const goBack = useGoBack();
   return (
     <View style={[styles.header, exit !== 'none' && styles.withExit]}>

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useScrollDivider } from '../../hooks/useScrollDivider';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
@@ -16,7 +16,7 @@ type Props = { title: string; onClose: () => void; footer?: ReactNode; children:
 /** A modal bottom sheet. It is open while it is mounted. */
 export function Sheet({ title, onClose, footer, children }: Props) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslator();
   const insets = useSafeAreaInsets();
   const { scrollViewProps, footerStyle } = useScrollDivider(Boolean(footer));
   return (

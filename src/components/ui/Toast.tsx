@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { palette, radius, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -15,7 +15,7 @@ const TOAST_TIMEOUT_MS = 3500;
 
 /** Covers the header, so that the choices and the main action stay in view. */
 export function Toast() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const insets = useSafeAreaInsets();
   const { toast, hideToast } = useStore(useRuntime().toastStore);
   const message = toast && t(toast.messageKey);

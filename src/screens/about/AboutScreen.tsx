@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppLogo } from '../../components/illustrations/AppLogo';
@@ -9,6 +8,7 @@ import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Screen } from '../../components/ui/Screen';
 import { useServices } from '../../hooks/useRuntime';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { spacing } from '../../theme/tokens';
 import { CreditList } from './CreditList';
 
@@ -34,7 +34,7 @@ const NOTE_GROUPS = [
 ] as const;
 
 export function AboutScreen() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { device } = useServices();
   return (
     <Screen header={<Header title={t('about.title')} />}>

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/ui/AppText';
@@ -8,10 +7,11 @@ import { LinkRow, RowGroup } from '../../components/ui/RowGroup';
 import { SectionHeading } from '../../components/ui/SectionHeading';
 import { Sheet } from '../../components/ui/Sheet';
 import { CREDIT_CATEGORIES, CREDITS, getLicenceParagraphs, type Credit } from '../../data/licences';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { spacing } from '../../theme/tokens';
 
 export function CreditList() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const [openCredit, setOpenCredit] = useState<Credit | null>(null);
   return (
     <>

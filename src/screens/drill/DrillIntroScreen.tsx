@@ -1,5 +1,4 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ActionPicture } from '../../components/illustrations/ActionPicture';
@@ -10,6 +9,7 @@ import { Header } from '../../components/ui/Header';
 import { Screen } from '../../components/ui/Screen';
 import { useHeardLanguage } from '../../hooks/useProfile';
 import { useIsCompact } from '../../hooks/useScreenSize';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
 
@@ -23,7 +23,7 @@ const EXAMPLE_ILLUSTRATION_IDS = [
 
 export function DrillIntroScreen() {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   const startButton = (
     <Button

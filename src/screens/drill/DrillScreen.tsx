@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { EnglishAudioBanner } from '../../components/phrase/EnglishAudioBanner';
@@ -19,13 +18,14 @@ import { useGoBack } from '../../hooks/useGoBack';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useIsCompact } from '../../hooks/useScreenSize';
 import { useTapGuard } from '../../hooks/useTapGuard';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
 import { DrillTimer } from './DrillTimer';
 import { useDrill } from './useDrill';
 
 export function DrillScreen() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   const isCompact = useIsCompact();
   const goBack = useGoBack();

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SpotPicture } from '../../components/illustrations/SpotPicture';
@@ -12,10 +11,11 @@ import { getWording, SAMPLE_PHRASE_ID } from '../../data/content';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useIsFrenchPlayable } from '../../hooks/useProfile';
 import { useIsCompact } from '../../hooks/useScreenSize';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { spacing } from '../../theme/tokens';
 
 export function FrenchPackScreen() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const goBack = useGoBack();
   const isCompact = useIsCompact();
   const isPlayable = useIsFrenchPlayable();

@@ -1,6 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DriveScenery } from '../../components/illustrations/DriveScenery';
@@ -19,11 +18,12 @@ import { getPlainText } from '../../domain/content';
 import { getFullTestLength, getPassThreshold } from '../../domain/fullTest';
 import { useHeardLanguage, useProfile } from '../../hooks/useProfile';
 import { useIsCompact } from '../../hooks/useScreenSize';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { radius, spacing } from '../../theme/tokens';
 import { RouteStepper } from './RouteStepper';
 
 export function BriefingScreen() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   const { testLevel, testLanguage } = useProfile();
   const heardLanguage = useHeardLanguage();

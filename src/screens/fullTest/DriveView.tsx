@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DriveScenery } from '../../components/illustrations/DriveScenery';
@@ -19,6 +18,7 @@ import type { Question } from '../../domain/questions';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsCompact, useIsLargeText } from '../../hooks/useScreenSize';
 import { useTapGuard } from '../../hooks/useTapGuard';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { palette, radius, spacing } from '../../theme/tokens';
 import { RepeatButton } from './RepeatButton';
 import { RouteStepper } from './RouteStepper';
@@ -30,7 +30,7 @@ function getScenerySetting(sectionId: SectionId) {
 }
 
 function SpeakingCard() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <Card testID="speaking" style={styles.speakingCard}>
       <Waveform isPlaying color={palette.laneYellow} />
@@ -47,7 +47,7 @@ function SpeakingCard() {
 type Props = { drive: Drive; question: Question };
 
 export function DriveView({ drive, question }: Props) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const isLargeText = useIsLargeText();
   const isCompact = useIsCompact();
   const { guardStyle, startGuard } = useTapGuard();

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/ui/AppText';
@@ -9,6 +8,7 @@ import { getPlainText, quoteText } from '../../domain/content';
 import { REPEAT_REQUEST_LIMIT } from '../../domain/fullTest';
 import { useProfile } from '../../hooks/useProfile';
 import { useIsCompact } from '../../hooks/useScreenSize';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { minimumHeight, radius, spacing } from '../../theme/tokens';
 
@@ -17,7 +17,7 @@ type Props = { remainingCount: number; isDisabled: boolean; onPress: () => void 
 /** Labelled with the sentence to say in the car. */
 export function RepeatButton({ remainingCount, isDisabled, onPress }: Props) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { testLanguage } = useProfile();
   const isCompact = useIsCompact();
   const sentence = getPlainText(getWording(REPEAT_REQUEST_PHRASE_ID).phrase, testLanguage);

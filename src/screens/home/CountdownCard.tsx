@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
@@ -12,6 +11,7 @@ import { toPercent } from '../../domain/mastery';
 import { useProfile, useToday } from '../../hooks/useProfile';
 import { useIsLargeText } from '../../hooks/useScreenSize';
 import { formatDate } from '../../i18n/dateFormat';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { palette, radius, spacing } from '../../theme/tokens';
 import { MasteryRoad } from './MasteryRoad';
 
@@ -29,7 +29,7 @@ function Message({ title, hint }: { title: string; hint: string }) {
 }
 
 function Countdown() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { testDate, interfaceLanguage } = useProfile();
   const today = useToday();
   if (testDate === null)
@@ -58,7 +58,7 @@ function Countdown() {
 }
 
 export function CountdownCard({ masteryRatio }: { masteryRatio: number }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const isLargeText = useIsLargeText();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const percent = toPercent(masteryRatio);

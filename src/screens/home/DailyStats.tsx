@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/ui/AppText';
@@ -16,6 +15,7 @@ import {
 } from '../../domain/streak';
 import { useToday } from '../../hooks/useProfile';
 import { useProgress } from '../../hooks/useProgress';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { spacing, type Accent } from '../../theme/tokens';
 
 type StatProps = {
@@ -42,7 +42,7 @@ function Stat({ icon, accent, value, label, children }: StatProps) {
 }
 
 export function DailyStats() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const today = useToday();
   const studyDays = useProgress((state) => state.studyDays);
   const { currentDayCount, bestDayCount } = calculateStreak(studyDays, today);

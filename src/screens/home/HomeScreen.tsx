@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppLogo } from '../../components/illustrations/AppLogo';
@@ -19,12 +18,13 @@ import { QUICK_QUIZ_LENGTH } from '../../domain/quiz';
 import { useHeardLanguage, useProfile } from '../../hooks/useProfile';
 import { useHistoryQuery, useProgressMap } from '../../hooks/useProgress';
 import { useIsCompact } from '../../hooks/useScreenSize';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { CountdownCard } from './CountdownCard';
 import { DailyStats } from './DailyStats';
 import { NextLessonCard } from './NextLessonCard';
 
 export function HomeScreen() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   const isCompact = useIsCompact();
   const { testLevel, testLanguage } = useProfile();

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SpotPicture } from '../../components/illustrations/SpotPicture';
@@ -13,12 +12,13 @@ import { summarizeMastery } from '../../domain/mastery';
 import { useLessonPlan } from '../../hooks/useLessonPlan';
 import { useProfile } from '../../hooks/useProfile';
 import { useProgressMap } from '../../hooks/useProgress';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { spacing } from '../../theme/tokens';
 
 const PICTURE_WIDTH = 88;
 
 export function NextLessonCard() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   const { testLevel } = useProfile();
   const progressMap = useProgressMap();

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { TestDayLink } from '../../components/phrase/TestDayLink';
@@ -9,12 +8,13 @@ import { getSectionIds, getWordings } from '../../domain/content';
 import { summarizeMastery } from '../../domain/mastery';
 import { useProfile } from '../../hooks/useProfile';
 import { useProgressMap } from '../../hooks/useProgress';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { spacing } from '../../theme/tokens';
 import { SectionLink } from './SectionLink';
 
 /** The sections in route order, and the links to the other study material. */
 export function LearnOverview() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   const { testLevel } = useProfile();
   const progressMap = useProgressMap();

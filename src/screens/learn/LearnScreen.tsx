@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 
 import { Header } from '../../components/ui/Header';
 import { Screen } from '../../components/ui/Screen';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { LearnOverview } from './LearnOverview';
 import { PhraseSearch } from './PhraseSearch';
 
 export function LearnScreen() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     // An edge-to-edge Android window does not resize for the keyboard, so both platforms pad.
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>

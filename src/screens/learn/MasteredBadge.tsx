@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/ui/AppText';
 import { Icon } from '../../components/ui/Icon';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { spacing } from '../../theme/tokens';
 
 export function MasteredBadge() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <View style={styles.badge}>
       <Icon icon="circle-check" color="success" size={14} />

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MeaningPicture } from '../../components/phrase/MeaningPicture';
@@ -6,12 +5,13 @@ import { MeaningText } from '../../components/phrase/MeaningText';
 import { AppText } from '../../components/ui/AppText';
 import type { Meaning } from '../../domain/content';
 import { useIsLargeText } from '../../hooks/useScreenSize';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
 
 export function MeaningHeading({ meaning }: { meaning: Meaning }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslator();
   const isLargeText = useIsLargeText();
   return (
     <View style={styles.heading}>

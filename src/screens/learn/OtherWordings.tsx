@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PhraseText } from '../../components/phrase/PhraseText';
@@ -9,11 +8,12 @@ import { Card } from '../../components/ui/Card';
 import { Touchable } from '../../components/ui/Touchable';
 import { getPlainText, type Phrase } from '../../domain/content';
 import { useProfile } from '../../hooks/useProfile';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { spacing } from '../../theme/tokens';
 
 /** Renders nothing when `phrases` is empty. */
 export function OtherWordings({ phrases }: { phrases: Phrase[] }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   const { testLanguage } = useProfile();
   if (phrases.length === 0) return null;

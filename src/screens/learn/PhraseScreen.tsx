@@ -1,5 +1,4 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MeaningNote } from '../../components/phrase/MeaningText';
@@ -13,6 +12,7 @@ import { isMastered } from '../../domain/mastery';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useProfile } from '../../hooks/useProfile';
 import { useIsLargeText } from '../../hooks/useScreenSize';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
 import { getCollectionTitleKey } from './collectionTitle';
@@ -27,7 +27,7 @@ export function PhraseScreen({ route }: StaticScreenProps<{ phraseId: string }>)
   const { phraseId } = route.params;
   const { meaning, phrase } = getWording(phraseId);
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslator();
   const isLargeText = useIsLargeText();
   const { testLanguage } = useProfile();
   const { progress, toggleFlag } = usePhraseProgress(phraseId);

@@ -1,15 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { LabelledPlayButton } from '../../components/phrase/PlayButton';
 import { SPEEDS, VOICES } from '../../domain/clip';
 import { useHeardLanguage, useProfile } from '../../hooks/useProfile';
 import { useIsLargeText } from '../../hooks/useScreenSize';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { spacing } from '../../theme/tokens';
 
 /** One button per voice and speed, or one download button while there is nothing to play. */
 export function PlaybackGrid({ phraseId }: { phraseId: string }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const isLargeText = useIsLargeText();
   const needsDownload = useProfile().testLanguage !== useHeardLanguage();
 

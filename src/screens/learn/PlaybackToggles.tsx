@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/ui/AppText';
@@ -7,6 +6,7 @@ import { Icon, type IconName } from '../../components/ui/Icon';
 import { Touchable } from '../../components/ui/Touchable';
 import type { Speed, Voice } from '../../domain/clip';
 import { useHeardLanguage, useProfile } from '../../hooks/useProfile';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { spacing } from '../../theme/tokens';
 
 export type PlaybackOptions = { voice: Voice; speed: Speed };
@@ -15,7 +15,7 @@ type Props = PlaybackOptions & { onChange: (options: PlaybackOptions) => void };
 
 /** The voice and speed of one row, or the download link while there is nothing to play. */
 export function PlaybackToggles({ voice, speed, onChange }: Props) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   const needsDownload = useProfile().testLanguage !== useHeardLanguage();
 

@@ -1,11 +1,11 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
 import { Icon } from '../../components/ui/Icon';
 import { IconButton } from '../../components/ui/IconButton';
 import { getDirection } from '../../domain/languages';
 import { useInterfaceLanguage } from '../../i18n/LanguageContext';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { getFontFamily } from '../../theme/fonts';
 import { createThemedStyles, useTheme } from '../../theme/ThemeContext';
 import { fontSize, minimumHeight, radius, spacing } from '../../theme/tokens';
@@ -21,7 +21,7 @@ const MAX_QUERY_LENGTH = 200;
 
 const ClearButton = memo(function ClearButton({ onPress }: { onPress: () => void }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <View style={styles.clearButton}>
       <IconButton
@@ -40,7 +40,7 @@ export const SearchField = memo(function SearchField(props: Props) {
   const { query, onChange, onClear, onFocus } = props;
   const styles = useStyles();
   const theme = useTheme();
-  const { t } = useTranslation();
+  const t = useTranslator();
   const language = useInterfaceLanguage();
   return (
     <View style={styles.field}>

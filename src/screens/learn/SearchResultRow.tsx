@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
 import { MeaningText } from '../../components/phrase/MeaningText';
@@ -10,13 +9,14 @@ import { AppText } from '../../components/ui/AppText';
 import { Touchable } from '../../components/ui/Touchable';
 import { getPlainText, type Wording } from '../../domain/content';
 import { useProfile } from '../../hooks/useProfile';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { spacing } from '../../theme/tokens';
 import { getCollectionTitleKey } from './collectionTitle';
 
 export const SearchResultRow = memo(function SearchResultRow({ meaning, phrase }: Wording) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   const { testLanguage } = useProfile();
 

@@ -1,5 +1,4 @@
 import { memo, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
 
 import { AppText } from '../../components/ui/AppText';
@@ -7,6 +6,7 @@ import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import type { Wording } from '../../domain/content';
 import { searchWordings, type SearchIndex } from '../../domain/search';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { spacing } from '../../theme/tokens';
 import { SearchResultRow } from './SearchResultRow';
 import { WORDING_LIST_PROPS } from './wordingListProps';
@@ -18,7 +18,7 @@ function renderResult({ item }: ListRenderItemInfo<Wording>) {
 }
 
 export const SearchResults = memo(function SearchResults({ index, query, onClear }: Props) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const results = useMemo(() => searchWordings(index, query), [index, query]);
 
   return (

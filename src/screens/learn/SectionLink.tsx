@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
@@ -12,6 +11,7 @@ import { Touchable } from '../../components/ui/Touchable';
 import type { SectionId } from '../../domain/content';
 import { toPercent, type MasterySummary } from '../../domain/mastery';
 import { useIsCompact } from '../../hooks/useScreenSize';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { createThemedStyles, useTheme } from '../../theme/ThemeContext';
 import { palette, radius, spacing } from '../../theme/tokens';
 
@@ -24,7 +24,7 @@ const ROAD_WIDTH = 14;
 export function SectionLink({ sectionId, mastery, isFirst, isLast }: Props) {
   const styles = useStyles();
   const theme = useTheme();
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   const isCompact = useIsCompact();
   const { icon, accent } = SECTION_STYLES[sectionId];

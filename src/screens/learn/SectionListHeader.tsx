@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/ui/AppText';
@@ -6,6 +5,7 @@ import { Chip } from '../../components/ui/Chip';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import type { MasterySummary } from '../../domain/mastery';
 import { PHRASE_FILTERS, type PhraseFilter } from '../../domain/phraseFilter';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { spacing } from '../../theme/tokens';
 
 type Props = {
@@ -15,7 +15,7 @@ type Props = {
 };
 
 export function SectionListHeader({ mastery, filter, onFilterChange }: Props) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <>
       <View style={styles.mastery}>

@@ -1,6 +1,5 @@
 import { useFocusEffect, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { Button } from '../../components/ui/Button';
@@ -14,6 +13,7 @@ import { filterWordings, type PhraseFilter } from '../../domain/phraseFilter';
 import { QUICK_QUIZ_LENGTH } from '../../domain/quiz';
 import { useProfile } from '../../hooks/useProfile';
 import { useProgressMap } from '../../hooks/useProgress';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { spacing } from '../../theme/tokens';
 import { SectionListHeader } from './SectionListHeader';
 import { WORDING_LIST_PROPS } from './wordingListProps';
@@ -21,7 +21,7 @@ import { WordingRow } from './WordingRow';
 
 export function SectionScreen({ route }: StaticScreenProps<{ sectionId: SectionId }>) {
   const { sectionId } = route.params;
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   const { testLevel } = useProfile();
   const progressMap = useProgressMap();

@@ -1,12 +1,11 @@
-import { useTranslation } from 'react-i18next';
-
 import { IconButton } from '../../components/ui/IconButton';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { usePhraseProgress } from './usePhraseProgress';
 
 type Props = { phraseId: string; size: number };
 
 export function StarButton({ phraseId, size }: Props) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { progress, toggleFlag } = usePhraseProgress(phraseId);
   return (
     <IconButton

@@ -1,13 +1,13 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Header } from '../../components/ui/Header';
 import { Screen } from '../../components/ui/Screen';
+import { useTranslator } from '../../i18n/TranslatorContext';
 
 export function AllMasteredView() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   const fullTestButton = (
     <Button

@@ -1,6 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SpotPicture } from '../../components/illustrations/SpotPicture';
@@ -14,6 +13,7 @@ import type { Wording } from '../../domain/content';
 import { useClipPlayer } from '../../hooks/useClipPlayer';
 import { useHeardLanguage, useProfile } from '../../hooks/useProfile';
 import { useIsCompact } from '../../hooks/useScreenSize';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
 import { PhraseOverview } from '../learn/PhraseOverview';
@@ -26,7 +26,7 @@ const SPEED_BUTTONS = {
 /** Plays its phrase when it appears. */
 export function LessonCard({ meaning, phrase }: Wording) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslator();
   const isCompact = useIsCompact();
   const { defaultVoice: voice, defaultSpeed } = useProfile();
   const language = useHeardLanguage();

@@ -1,6 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SessionHeader } from '../../components/session/SessionHeader';
@@ -9,11 +8,12 @@ import { ButtonRow } from '../../components/ui/ButtonRow';
 import { Screen } from '../../components/ui/Screen';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useLessonPlan } from '../../hooks/useLessonPlan';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { AllMasteredView } from './AllMasteredView';
 import { LessonCard } from './LessonCard';
 
 export function LessonScreen() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   // The cards stay fixed if the French pack arrives during the lesson.
   const [{ cards, quizPhraseIds }] = useState(useLessonPlan());

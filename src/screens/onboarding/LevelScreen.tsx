@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LevelOptions } from '../../components/profile/LevelOptions';
 import { TestDateSheet } from '../../components/profile/TestDateSheet';
@@ -8,10 +7,11 @@ import { Button } from '../../components/ui/Button';
 import { LinkCard } from '../../components/ui/Row';
 import { useProfile, useUpdateProfile } from '../../hooks/useProfile';
 import { formatDate } from '../../i18n/dateFormat';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { OnboardingStep } from './OnboardingStep';
 
 export function LevelScreen() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   const { testLevel, testDate, interfaceLanguage } = useProfile();
   const updateProfile = useUpdateProfile();

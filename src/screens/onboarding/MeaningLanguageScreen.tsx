@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MeaningLanguageGrid } from '../../components/profile/MeaningLanguageGrid';
@@ -9,11 +8,12 @@ import type { MeaningLanguage } from '../../domain/languages';
 import { isMeaningLanguageAllowed } from '../../domain/profile';
 import { useProfile, useUpdateProfile } from '../../hooks/useProfile';
 import { getTranslator } from '../../i18n/i18n';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { minimumHeight } from '../../theme/tokens';
 import { OnboardingStep } from './OnboardingStep';
 
 export function MeaningLanguageScreen() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { testLanguage, interfaceLanguage } = useProfile();
   const updateProfile = useUpdateProfile();
   const [language, setLanguage] = useState(

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppLogo } from '../../components/illustrations/AppLogo';
@@ -12,6 +11,7 @@ import { Screen } from '../../components/ui/Screen';
 import { LANGUAGE_DETAILS } from '../../domain/languages';
 import { useIsCompact } from '../../hooks/useScreenSize';
 import { useInterfaceLanguage } from '../../i18n/LanguageContext';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { spacing } from '../../theme/tokens';
 
 const STEP_NUMBERS = [1, 2, 3] as const;
@@ -26,7 +26,7 @@ type Props = {
 
 export function OnboardingStep({ stepNumber, title, subtitle, footer, children }: Props) {
   const isCompact = useIsCompact();
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { nativeName } = LANGUAGE_DETAILS[useInterfaceLanguage()];
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 

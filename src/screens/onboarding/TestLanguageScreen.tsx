@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { PackPanel } from '../../components/pack/PackPanel';
@@ -8,10 +7,11 @@ import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { useProfile, useUpdateProfile } from '../../hooks/useProfile';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { OnboardingStep } from './OnboardingStep';
 
 export function TestLanguageScreen() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   const { testLanguage } = useProfile();
   const updateProfile = useUpdateProfile();

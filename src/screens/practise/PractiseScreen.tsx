@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SpotPicture } from '../../components/illustrations/SpotPicture';
@@ -16,11 +15,12 @@ import { getSectionIds, type SectionId } from '../../domain/content';
 import { QUICK_QUIZ_LENGTH, QUIZ_LENGTHS } from '../../domain/quiz';
 import { useHeardLanguage, useProfile } from '../../hooks/useProfile';
 import { useIsCompact } from '../../hooks/useScreenSize';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { spacing } from '../../theme/tokens';
 import { SectionPicker } from './SectionPicker';
 
 export function PractiseScreen() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   const sectionIds = getSectionIds(useProfile().testLevel);
   const [selectedSectionId, setSelectedSectionId] = useState<SectionId>();

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SECTION_STYLES } from '../../components/phrase/sectionStyles';
@@ -12,6 +11,7 @@ import type { SectionId } from '../../domain/content';
 import { summarizeMastery, toPercent } from '../../domain/mastery';
 import { useProfile } from '../../hooks/useProfile';
 import { useProgressMap } from '../../hooks/useProgress';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { spacing } from '../../theme/tokens';
 
 type Props = {
@@ -22,7 +22,7 @@ type Props = {
 };
 
 export function SectionPicker({ sectionIds, sectionId, onChange }: Props) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { testLevel } = useProfile();
   const progressMap = useProgressMap();
   const [isOpen, setIsOpen] = useState(false);

@@ -1,6 +1,5 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { ScoreCard } from '../../components/session/ScoreCard';
@@ -14,6 +13,7 @@ import { findWording } from '../../data/content';
 import { readAttemptItems } from '../../db/attempts';
 import type { Attempt } from '../../domain/attempt';
 import { useHistoryQuery } from '../../hooks/useProgress';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { spacing } from '../../theme/tokens';
 import { ReviewRow } from './ReviewRow';
 import { useAttemptCaption } from './useAttemptCaption';
@@ -21,7 +21,7 @@ import { useAttemptCaption } from './useAttemptCaption';
 type Props = StaticScreenProps<{ attempt: Attempt }>;
 
 export function AttemptReviewScreen({ route }: Props) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   const { attempt } = route.params;
   const caption = useAttemptCaption(attempt);

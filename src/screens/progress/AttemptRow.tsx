@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LinkCard } from '../../components/ui/Row';
 import type { Attempt } from '../../domain/attempt';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { useAttemptCaption } from './useAttemptCaption';
 
 const APPEARANCES = {
@@ -15,7 +15,7 @@ const APPEARANCES = {
 } as const;
 
 export const AttemptRow = memo(function AttemptRow({ attempt }: { attempt: Attempt }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   const { mode, correctCount, totalCount } = attempt;
   const verdict = attempt.isPassed ? 'passed' : 'notPassed';

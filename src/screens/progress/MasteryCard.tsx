@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SECTION_STYLES } from '../../components/phrase/sectionStyles';
@@ -14,10 +13,11 @@ import { summarizeMastery, toPercent } from '../../domain/mastery';
 import { QUICK_QUIZ_LENGTH } from '../../domain/quiz';
 import { useHeardLanguage, useProfile } from '../../hooks/useProfile';
 import { useProgressMap } from '../../hooks/useProgress';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { spacing } from '../../theme/tokens';
 
 export function MasteryCard() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   const { testLevel } = useProfile();
   const heardLanguage = useHeardLanguage();

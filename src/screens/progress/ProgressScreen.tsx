@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/ui/Button';
@@ -9,6 +8,7 @@ import { Header } from '../../components/ui/Header';
 import { Screen } from '../../components/ui/Screen';
 import { SectionHeading } from '../../components/ui/SectionHeading';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { spacing } from '../../theme/tokens';
 import { AttemptRow } from './AttemptRow';
 import { MasteryCard } from './MasteryCard';
@@ -16,7 +16,7 @@ import { StreakCard } from './StreakCard';
 import { useAttemptPages } from './useAttemptPages';
 
 export function ProgressScreen() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   const [filter, setFilter] = useState<'full' | 'all'>('full');
   const { attempts, loadNextPage } = useAttemptPages(filter === 'full' ? 'full' : undefined);

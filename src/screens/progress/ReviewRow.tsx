@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MeaningText } from '../../components/phrase/MeaningText';
@@ -8,6 +7,7 @@ import { Icon } from '../../components/ui/Icon';
 import { findMeaning, getWording } from '../../data/content';
 import type { AttemptItem } from '../../domain/attempt';
 import type { TestLanguage } from '../../domain/languages';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { useTheme } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
 
@@ -22,7 +22,7 @@ const ANSWER_LINES = {
 type AnswerLineProps = { kind: keyof typeof ANSWER_LINES; meaningId?: string };
 
 function AnswerLine({ kind, meaningId }: AnswerLineProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const theme = useTheme();
   const { icon, accent, labelKey } = ANSWER_LINES[kind];
   return (

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/ui/AppText';
@@ -12,6 +11,7 @@ import { calculateStreak, getItemsAnswered, isGoalMet } from '../../domain/strea
 import { useProfile, useToday } from '../../hooks/useProfile';
 import { useProgress } from '../../hooks/useProgress';
 import { formatDate } from '../../i18n/dateFormat';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
 
@@ -33,7 +33,7 @@ function StatusSymbol({ status }: { status: DayStatus }) {
 
 function DayCell({ date, itemsAnswered }: { date: LocalDate; itemsAnswered: number }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { interfaceLanguage } = useProfile();
   const today = useToday();
   const todayStyle = date === today && styles.today;
@@ -62,7 +62,7 @@ function DayCell({ date, itemsAnswered }: { date: LocalDate; itemsAnswered: numb
 
 function Legend() {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <View aria-hidden style={styles.legend}>
       {(['goalMet', 'partial', 'today'] as const).map((entry) => (
@@ -81,7 +81,7 @@ function Legend() {
 
 function StreakFigure({ kind, dayCount }: { kind: 'current' | 'best'; dayCount: number }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslator();
   const isCurrent = kind === 'current';
   return (
     <View accessible testID={`${kind}-streak`} style={styles.fill}>
@@ -100,7 +100,7 @@ function StreakFigure({ kind, dayCount }: { kind: 'current' | 'best'; dayCount: 
 
 export function StreakCard() {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslator();
   const today = useToday();
   const studyDays = useProgress((state) => state.studyDays);
   const { currentDayCount, bestDayCount } = calculateStreak(studyDays, today);

@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
-
 import type { Attempt } from '../../domain/attempt';
 import { parseLocalDate, toLocalDate } from '../../domain/localDate';
 import { useProfile, useToday } from '../../hooks/useProfile';
 import { formatDate } from '../../i18n/dateFormat';
+import { useTranslator } from '../../i18n/TranslatorContext';
 
 /** Returns the date, the level and the language of `attempt` as one line. */
 export function useAttemptCaption({ finishedAt, startedAt, level, language }: Attempt): string {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { interfaceLanguage } = useProfile();
   const today = useToday();
   const date = toLocalDate(finishedAt ?? startedAt);

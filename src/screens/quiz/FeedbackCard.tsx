@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { MeaningPicture } from '../../components/phrase/MeaningPicture';
@@ -12,6 +11,7 @@ import type { Question } from '../../domain/questions';
 import { useProfile } from '../../hooks/useProfile';
 import { useIsCompact, useIsLargeText } from '../../hooks/useScreenSize';
 import type { Session } from '../../hooks/useSession';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
 
@@ -21,7 +21,7 @@ type Props = { session: Session; question: Question };
 
 export function FeedbackCard({ session, question }: Props) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslator();
   const isLargeText = useIsLargeText();
   const isCompact = useIsCompact();
   const { testLanguage } = useProfile();

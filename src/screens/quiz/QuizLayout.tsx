@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { EnglishAudioBanner } from '../../components/phrase/EnglishAudioBanner';
@@ -14,6 +13,7 @@ import type { Question } from '../../domain/questions';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useIsCompact, useIsLargeText } from '../../hooks/useScreenSize';
 import type { Session } from '../../hooks/useSession';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { spacing } from '../../theme/tokens';
 import { FeedbackCard } from './FeedbackCard';
 import { NextFrameSwap } from './NextFrameSwap';
@@ -33,7 +33,7 @@ type Props = {
 
 /** One question with four written choices. */
 export function QuizLayout({ session, question, prompt, isClipPlaying, children }: Props) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   useKeepAwake();
   const isCompact = useIsCompact();
   const isLargeText = useIsLargeText();

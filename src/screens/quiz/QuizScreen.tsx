@@ -1,6 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SessionResult } from '../../components/session/SessionResult';
 import type { Speed } from '../../domain/clip';
@@ -8,11 +7,12 @@ import { generateQuiz, type QuizRequest } from '../../domain/quiz';
 import { useInstructionPlayback } from '../../hooks/useInstructionPlayback';
 import { useProfile } from '../../hooks/useProfile';
 import { useSession } from '../../hooks/useSession';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { QuizLayout } from './QuizLayout';
 import { SpeakerCard } from './SpeakerCard';
 
 export function QuizScreen({ route }: StaticScreenProps<QuizRequest>) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { defaultVoice, defaultSpeed } = useProfile();
   const session = useSession({
     mode: 'quiz',

@@ -1,5 +1,4 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MeaningPicture } from '../../components/phrase/MeaningPicture';
@@ -8,13 +7,14 @@ import { getTranslation } from '../../data/translations';
 import { generateSignalQuiz } from '../../domain/quiz';
 import { useProfile } from '../../hooks/useProfile';
 import { useSession } from '../../hooks/useSession';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius } from '../../theme/tokens';
 import { QuizLayout } from './QuizLayout';
 
 export function SignalQuizScreen({ route }: StaticScreenProps<{ phraseIds?: string[] }>) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { meaningLanguage } = useProfile();
   const session = useSession({
     mode: 'signals',

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Waveform } from '../../components/session/Waveform';
@@ -8,6 +7,7 @@ import { Icon } from '../../components/ui/Icon';
 import { Touchable } from '../../components/ui/Touchable';
 import type { Speed } from '../../domain/clip';
 import { useIsCompact, useIsLargeText } from '../../hooks/useScreenSize';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { createThemedStyles, useTheme } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
 
@@ -20,7 +20,7 @@ type Props = {
 export const SpeakerCard = memo(function SpeakerCard({ isPlaying, onPlay }: Props) {
   const styles = useStyles();
   const theme = useTheme();
-  const { t } = useTranslation();
+  const t = useTranslator();
   const isLargeText = useIsLargeText();
   const isCompact = useIsCompact();
   return (

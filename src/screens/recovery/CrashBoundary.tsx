@@ -1,13 +1,13 @@
 import { Component, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import type { CrashReporter } from '../../services/crashReporter';
 
 function CrashScreen({ onRestart }: { onRestart: () => void }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <Screen footer={<Button label={t('recovery.crash.action')} onPress={onRestart} />}>
       <EmptyState

@@ -1,16 +1,16 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/ui/Button';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import type { StartupFailure } from '../../store/startup';
 
 type Props = { failure: StartupFailure; onRetry: () => void; onEraseDatabase: () => void };
 
 export function StartupFailureScreen({ failure, onRetry, onEraseDatabase }: Props) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const [isConfirming, setIsConfirming] = useState(false);
 
   const footer = (

@@ -1,6 +1,5 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/ui/AppText';
@@ -10,10 +9,11 @@ import { LinkRow, RowGroup } from '../../components/ui/RowGroup';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useProgressWriter } from '../../hooks/useProgress';
 import { useServices } from '../../hooks/useRuntime';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { spacing } from '../../theme/tokens';
 
 export function AppSettings() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   const { device } = useServices();
   const writeProgress = useProgressWriter();

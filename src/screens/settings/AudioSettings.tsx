@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { LabelledPlayButton } from '../../components/phrase/PlayButton';
@@ -7,10 +6,11 @@ import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { SAMPLE_PHRASE_ID } from '../../data/content';
 import { VOICES } from '../../domain/clip';
 import { useHeardLanguage, useProfile, useUpdateProfile } from '../../hooks/useProfile';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { spacing } from '../../theme/tokens';
 
 export function AudioSettings() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { defaultVoice, defaultSpeed } = useProfile();
   const updateProfile = useUpdateProfile();
   const heardLanguage = useHeardLanguage();

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { InterfaceLanguageSheet } from '../../components/profile/InterfaceLanguageSheet';
 import { MeaningLanguageGrid } from '../../components/profile/MeaningLanguageGrid';
@@ -7,9 +6,10 @@ import { LinkRow, RowGroup } from '../../components/ui/RowGroup';
 import { Sheet } from '../../components/ui/Sheet';
 import { LANGUAGE_DETAILS } from '../../domain/languages';
 import { useProfile, useUpdateProfile } from '../../hooks/useProfile';
+import { useTranslator } from '../../i18n/TranslatorContext';
 
 export function LanguageSettings() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { testLanguage, meaningLanguage, interfaceLanguage } = useProfile();
   const updateProfile = useUpdateProfile();
   const [openSheet, setOpenSheet] = useState<'meaning' | 'interface' | null>(null);

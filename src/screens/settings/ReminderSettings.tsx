@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -11,13 +10,14 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useProfile } from '../../hooks/useProfile';
 import { useRuntime } from '../../hooks/useRuntime';
 import { formatTime } from '../../i18n/dateFormat';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import type { ReminderFailure } from '../../store/reminderStore';
 import { disableReminder, enableReminder, syncReminders } from '../../store/reminderSync';
 import { spacing } from '../../theme/tokens';
 import { ReminderTimeSheet } from './ReminderTimeSheet';
 
 function FailureNotice({ failure }: { failure: ReminderFailure }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const runtime = useRuntime();
   const { reminderOn } = useProfile();
   const message = t(`settings.reminder.${failure}`);
@@ -50,7 +50,7 @@ function FailureNotice({ failure }: { failure: ReminderFailure }) {
 }
 
 export function ReminderSettings() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const runtime = useRuntime();
   const { reminderOn, reminderTime, interfaceLanguage } = useProfile();
   const { failure } = useStore(runtime.reminderStore);

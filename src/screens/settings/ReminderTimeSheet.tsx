@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/ui/AppText';
@@ -11,6 +10,7 @@ import { Sheet } from '../../components/ui/Sheet';
 import { addMinutes } from '../../domain/timeOfDay';
 import { useProfile, useUpdateProfile } from '../../hooks/useProfile';
 import { formatTime } from '../../i18n/dateFormat';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { spacing } from '../../theme/tokens';
 
 const PRESET_TIMES = ['08:00', '12:00', '19:00'];
@@ -21,7 +21,7 @@ const STEPPERS = [
 ] as const;
 
 export function ReminderTimeSheet({ onClose }: { onClose: () => void }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { reminderTime, interfaceLanguage } = useProfile();
   const updateProfile = useUpdateProfile();
   const [time, setTime] = useState(reminderTime);

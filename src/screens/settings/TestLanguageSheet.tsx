@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MeaningLanguageGrid } from '../../components/profile/MeaningLanguageGrid';
 import { TestLanguageOptions } from '../../components/profile/TestLanguageOptions';
@@ -9,10 +8,11 @@ import { Sheet } from '../../components/ui/Sheet';
 import type { TestLanguage } from '../../domain/languages';
 import { isMeaningLanguageAllowed, type Profile } from '../../domain/profile';
 import { useProfile, useUpdateProfile } from '../../hooks/useProfile';
+import { useTranslator } from '../../i18n/TranslatorContext';
 
 /** A test language that equals the meaning language is applied only with a new meaning language. */
 export function TestLanguageSheet({ onClose }: { onClose: () => void }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const profile = useProfile();
   const updateProfile = useUpdateProfile();
   const [pendingLanguage, setPendingLanguage] = useState<TestLanguage | null>(null);

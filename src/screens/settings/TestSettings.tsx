@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { PackPanel } from '../../components/pack/PackPanel';
@@ -12,10 +11,11 @@ import { Sheet } from '../../components/ui/Sheet';
 import { useProfile, useUpdateProfile } from '../../hooks/useProfile';
 import { useRuntime } from '../../hooks/useRuntime';
 import { formatDate } from '../../i18n/dateFormat';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { TestLanguageSheet } from './TestLanguageSheet';
 
 export function TestSettings() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   const { testLevel, testLanguage, testDate, interfaceLanguage } = useProfile();
   const updateProfile = useUpdateProfile();

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -18,6 +17,7 @@ import { Touchable } from '../../components/ui/Touchable';
 import { getTranslation } from '../../data/translations';
 import { getPlainText, type Meaning } from '../../domain/content';
 import { useProfile } from '../../hooks/useProfile';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { durationMs, minimumHeight, radius, spacing } from '../../theme/tokens';
 
@@ -26,7 +26,7 @@ type Props = { meaning: Meaning };
 /** Only the visible face is mounted, so the card grows to fit the text on its back. */
 export function SignalCard({ meaning }: Props) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { testLanguage, meaningLanguage } = useProfile();
   const [isFlipped, setIsFlipped] = useState(false);
   const rotationDegrees = useSharedValue(0);

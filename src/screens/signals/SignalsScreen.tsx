@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/ui/AppText';
@@ -13,11 +12,12 @@ import { getMeanings } from '../../data/content';
 import { SIGNAL_TYPES } from '../../domain/content';
 import { useProfile } from '../../hooks/useProfile';
 import { useIsLargeText } from '../../hooks/useScreenSize';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { spacing } from '../../theme/tokens';
 import { SignalCard } from './SignalCard';
 
 export function SignalsScreen() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
   const signals = getMeanings(useProfile().testLevel, 'signals');

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Waveform } from '../../components/session/Waveform';
@@ -6,6 +5,7 @@ import { AppText } from '../../components/ui/AppText';
 import { Icon } from '../../components/ui/Icon';
 import { Touchable } from '../../components/ui/Touchable';
 import { useIsCompact, useIsLargeText } from '../../hooks/useScreenSize';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { palette, radius, spacing } from '../../theme/tokens';
 
@@ -15,7 +15,7 @@ type Props = { isListening: boolean; isRetry: boolean; onPress: () => void };
 
 export function MicrophoneButton({ isListening, isRetry, onPress }: Props) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslator();
   const isLargeText = useIsLargeText();
   const isCompact = useIsCompact() || isLargeText;
   const diameter = DIAMETERS[isCompact ? 'compact' : 'regular'];

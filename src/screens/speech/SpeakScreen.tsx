@@ -1,6 +1,5 @@
 import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { MeaningNote } from '../../components/phrase/MeaningText';
@@ -13,6 +12,7 @@ import { getMeanings, getWording } from '../../data/content';
 import { useProfile } from '../../hooks/useProfile';
 import { useServices } from '../../hooks/useRuntime';
 import { useIsCompact } from '../../hooks/useScreenSize';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { spacing } from '../../theme/tokens';
 import { MicrophoneButton } from './MicrophoneButton';
 import { SpeechNotice } from './SpeechNotice';
@@ -29,7 +29,7 @@ export function SpeakScreen({ route }: StaticScreenProps<Props>) {
 }
 
 function SpeechCheck({ phraseId }: Props) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   const { device } = useServices();
   const { testLevel, testLanguage } = useProfile();

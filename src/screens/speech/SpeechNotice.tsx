@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { Notice } from '../../components/ui/Notice';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useTranslator } from '../../i18n/TranslatorContext';
 
 const NOTICE_STYLES = {
   timeout: { icon: 'ear', accent: 'warning' },
@@ -14,7 +13,7 @@ type Props = { status: keyof typeof NOTICE_STYLES };
 
 /** Says why there is no score, and what to do next. */
 export function SpeechNotice({ status }: Props) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const title = t(`speech.${status}.title`);
   useAnnouncement(title);
   return (

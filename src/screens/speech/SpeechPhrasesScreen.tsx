@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MeaningText } from '../../components/phrase/MeaningText';
@@ -17,10 +16,11 @@ import { readPassedSpeechPhraseIds } from '../../db/speakAttempts';
 import { SPEECH_TOPICS, type Meaning } from '../../domain/content';
 import { useProfile } from '../../hooks/useProfile';
 import { useHistoryQuery } from '../../hooks/useProgress';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { spacing } from '../../theme/tokens';
 
 export function SpeechPhrasesScreen() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { testLevel, testLanguage } = useProfile();
   const passedPhraseIds = useHistoryQuery(
     useCallback((database) => readPassedSpeechPhraseIds(database, testLanguage), [testLanguage]),
@@ -51,7 +51,7 @@ export function SpeechPhrasesScreen() {
 }
 
 function SpeechPhraseRow({ meaning, isPassed }: { meaning: Meaning; isPassed: boolean }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   const { testLanguage } = useProfile();
   const [phrase] = meaning.phrases;

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MeaningText } from '../../components/phrase/MeaningText';
@@ -8,12 +7,13 @@ import { Card } from '../../components/ui/Card';
 import { getPlainText, type Wording } from '../../domain/content';
 import { useHeardLanguage, useProfile } from '../../hooks/useProfile';
 import { useIsCompact } from '../../hooks/useScreenSize';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { spacing } from '../../theme/tokens';
 
 type Props = Wording & { isPlaybackDisabled: boolean };
 
 export function SpeechPrompt({ meaning, phrase, isPlaybackDisabled }: Props) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { testLanguage } = useProfile();
   const hasAudio = useHeardLanguage() === testLanguage;
   const playback = { phraseId: phrase.id, isDisabled: isPlaybackDisabled, style: styles.button };

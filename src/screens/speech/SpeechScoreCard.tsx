@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/ui/AppText';
@@ -9,6 +8,7 @@ import { quoteText } from '../../domain/content';
 import type { TestLanguage } from '../../domain/languages';
 import type { SpeechScore } from '../../domain/speechScore';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { useTheme } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
 
@@ -21,7 +21,7 @@ function isolateLeftToRight(text: string): string {
 
 export function SpeechScoreCard({ result, transcript, language }: Props) {
   const theme = useTheme();
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { score, passed, words, mismatch } = result;
   const accent = passed ? 'success' : 'warning';
   const verdict = t(passed ? 'speech.passed' : 'common.tryAgain');

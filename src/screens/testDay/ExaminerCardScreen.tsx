@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MeaningText } from '../../components/phrase/MeaningText';
@@ -12,11 +11,12 @@ import { GUIDE } from '../../data/guide';
 import { getPlainText } from '../../domain/content';
 import { useProfile } from '../../hooks/useProfile';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { getLineHeight } from '../../theme/fonts';
 import { palette, radius, spacing } from '../../theme/tokens';
 
 export function ExaminerCardScreen() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { testLanguage } = useProfile();
   const { width, height } = useWindowDimensions();
   // As large as fits without scrolling, whatever the system text size is.

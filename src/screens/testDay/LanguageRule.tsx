@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DriveScenery } from '../../components/illustrations/DriveScenery';
 import { AppText } from '../../components/ui/AppText';
 import { useIsCompact } from '../../hooks/useScreenSize';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { palette, radius, spacing } from '../../theme/tokens';
 
 export function LanguageRule() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <View style={styles.card}>
       {!useIsCompact() && <DriveScenery setting="street" isMoving={false} style={styles.scenery} />}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/ui/Card';
@@ -10,6 +9,7 @@ import { Screen } from '../../components/ui/Screen';
 import { SectionHeading } from '../../components/ui/SectionHeading';
 import { getGuideSteps, GUIDE } from '../../data/guide';
 import { useProfile } from '../../hooks/useProfile';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { spacing } from '../../theme/tokens';
 import { LanguageRule } from './LanguageRule';
 import { PhraseList } from './PhraseList';
@@ -22,7 +22,7 @@ const TRANSLATOR_RULES = [
 ] as const;
 
 export function TestDayScreen() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   const { testLevel } = useProfile();
   return (

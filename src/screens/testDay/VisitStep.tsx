@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SpotPicture } from '../../components/illustrations/SpotPicture';
@@ -12,6 +11,7 @@ import { GUIDE, type GuideStep } from '../../data/guide';
 import { useProfile } from '../../hooks/useProfile';
 import { useIsCompact, useIsLargeText } from '../../hooks/useScreenSize';
 import { formatDate } from '../../i18n/dateFormat';
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { spacing } from '../../theme/tokens';
 import { PhraseList } from './PhraseList';
@@ -21,7 +21,7 @@ type Props = { step: GuideStep; stepNumber: number };
 /** Each step opens by itself: closing an earlier one would move this one away from the finger. */
 export function VisitStep({ step, stepNumber }: Props) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslator();
   const isCompact = useIsCompact();
   const isLargeText = useIsLargeText();
   const [isOpen, setIsOpen] = useState(false);
@@ -52,7 +52,7 @@ export function VisitStep({ step, stepNumber }: Props) {
 
 function StepDetails({ step }: { step: GuideStep }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { testLevel, interfaceLanguage } = useProfile();
   return (
     <RiseIn style={styles.details}>
