@@ -1,10 +1,11 @@
 // eslint-disable-next-line @typescript-eslint/no-restricted-imports -- the one wrapper of Text
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { Text, type TextProps } from 'react-native';
 
 import { getDirection, type Language } from '../../domain/languages';
 import { useInterfaceLanguage } from '../../i18n/LanguageContext';
+import { createCachedStyle } from '../../theme/createCachedStyle';
 import { getFontFamily, getFontSize, getLineHeight, type FontWeight } from '../../theme/fonts';
-import { useTheme } from '../../theme/ThemeContext';
+import { createThemedStyles, useTheme } from '../../theme/ThemeContext';
 import { fontSize, palette, type Accent, type Theme } from '../../theme/tokens';
 
 type TextVariant = keyof typeof fontSize;
@@ -40,6 +41,19 @@ export function getTextColor(theme: Theme, color: TextColor): string {
   return theme[color].text;
 }
 
+const getTextStyle = createCachedStyle(
+  (language: Language, variant: TextVariant, weight: FontWeight, color: string) => {
+    const size = getFontSize(language, fontSize[variant]);
+    return {
+      color,
+      fontFamily: getFontFamily(language, weight),
+      fontSize: size,
+      lineHeight: getLineHeight(language, size),
+      writingDirection: getDirection(language),
+    };
+  },
+);
+
 export function AppText({
   variant = 'body',
   weight = VARIANTS[variant].weight,
@@ -53,19 +67,10 @@ export function AppText({
   const theme = useTheme();
   const interfaceLanguage = useInterfaceLanguage();
   const textLanguage = language ?? interfaceLanguage;
-  const direction = getDirection(textLanguage);
-  const size = getFontSize(textLanguage, fontSize[variant]);
-  const textStyle: TextStyle = {
-    color: getTextColor(theme, color),
-    fontFamily: getFontFamily(textLanguage, weight),
-    fontSize: size,
-    lineHeight: getLineHeight(textLanguage, size),
-    textAlign: TEXT_ALIGNMENTS[align],
-    writingDirection: direction,
-  };
+  const textStyle = getTextStyle(textLanguage, variant, weight, getTextColor(theme, color));
   // Android takes a paragraph's direction from its first letter, which can be the G of "G2".
   const needsDirectionMark =
-    direction === 'rtl' &&
+    getDirection(textLanguage) === 'rtl' &&
     typeof children === 'string' &&
     /^[^\u0600-\u06FF]*[a-z]/i.test(children);
 
@@ -74,7 +79,7 @@ export function AppText({
       accessibilityLanguage={textLanguage}
       lineBreakStrategyIOS={textLanguage === 'ko' ? 'hangul-word' : undefined}
       maxFontSizeMultiplier={VARIANTS[variant].maxScale}
-      style={[textStyle, style]}
+      style={[textStyle, { textAlign: TEXT_ALIGNMENTS[align] }, style]}
       {...textProps}
     >
       {needsDirectionMark ? RIGHT_TO_LEFT_MARK + children : children}
@@ -84,16 +89,13 @@ export function AppText({
 
 /** Highlights a run of text inside an AppText. */
 export function Highlight({ children }: { children: string }) {
-  const theme = useTheme();
-  return (
-    <Text
-      style={{
-        backgroundColor: theme.keywordBackground,
-        color: theme.keywordText,
-        borderRadius: 4,
-      }}
-    >
-      {children}
-    </Text>
-  );
+  return <Text style={useStyles().highlight}>{children}</Text>;
 }
+
+const useStyles = createThemedStyles((theme) => ({
+  highlight: {
+    backgroundColor: theme.keywordBackground,
+    color: theme.keywordText,
+    borderRadius: 4,
+  },
+}));

@@ -4,6 +4,7 @@ import { StyleSheet, Text } from 'react-native';
 
 import { getDirection } from '../../domain/languages';
 import { useInterfaceLanguage } from '../../i18n/LanguageContext';
+import { createCachedStyle } from '../../theme/createCachedStyle';
 import { ICON_FONT_FAMILY } from '../../theme/fonts';
 import { useTheme } from '../../theme/ThemeContext';
 import { getTextColor, type TextColor } from './AppText';
@@ -19,6 +20,15 @@ type Props = {
   isDirectional?: boolean;
 };
 
+const getGlyphStyle = createCachedStyle((size: number, color: string) => ({
+  flexShrink: 0,
+  color,
+  fontFamily: ICON_FONT_FAMILY,
+  fontSize: size,
+  lineHeight: size,
+  includeFontPadding: false,
+}));
+
 /** A Lucide icon, from its font where possible: an SVG takes a view for each of its strokes. */
 export function Icon({ icon, size = 20, color = 'default', isDirectional }: Props) {
   const tint = getTextColor(useTheme(), color);
@@ -28,11 +38,7 @@ export function Icon({ icon, size = 20, color = 'default', isDirectional }: Prop
     <Text
       aria-hidden
       allowFontScaling={false}
-      style={[
-        styles.glyph,
-        { color: tint, fontSize: size, lineHeight: size },
-        isDirectional && isRightToLeft && styles.flipped,
-      ]}
+      style={[getGlyphStyle(size, tint), isDirectional && isRightToLeft && styles.flipped]}
     >
       {String.fromCodePoint(CODE_POINTS[icon])}
     </Text>
@@ -40,6 +46,5 @@ export function Icon({ icon, size = 20, color = 'default', isDirectional }: Prop
 }
 
 const styles = StyleSheet.create({
-  glyph: { flexShrink: 0, fontFamily: ICON_FONT_FAMILY, includeFontPadding: false },
   flipped: { transform: [{ scaleX: -1 }] },
 });
