@@ -21,6 +21,8 @@ type Props = {
 };
 
 const getGlyphStyle = createCachedStyle((size: number, color: string) => ({
+  width: size,
+  height: size,
   flexShrink: 0,
   color,
   fontFamily: ICON_FONT_FAMILY,
