@@ -70,7 +70,8 @@ const useStyles = createThemedStyles((theme) => ({
     gap: spacing.sm,
     paddingBottom: spacing.xs,
   },
-  compactButton: { flexDirection: 'row' },
+  // Aligned to the start, so that a longer label does not move the circle.
+  compactButton: { flexDirection: 'row', justifyContent: 'flex-start', paddingBottom: 0 },
   halo: { padding: spacing.sm, borderRadius: radius.full, backgroundColor: theme.primary.tint },
   listeningHalo: { backgroundColor: theme.error.tint },
   circle: {

@@ -4,17 +4,15 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { MeaningNote } from '../../components/phrase/MeaningText';
 import { AppText } from '../../components/ui/AppText';
-import { Button } from '../../components/ui/Button';
 import { Header } from '../../components/ui/Header';
 import { PositionCounter } from '../../components/ui/PositionCounter';
 import { Screen } from '../../components/ui/Screen';
 import { getMeanings, getWording } from '../../data/content';
 import { useProfile } from '../../hooks/useProfile';
-import { useServices } from '../../hooks/useRuntime';
 import { useIsCompact } from '../../hooks/useScreenSize';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { spacing } from '../../theme/tokens';
-import { MicrophoneButton } from './MicrophoneButton';
+import { SpeechFooter } from './SpeechFooter';
 import { SpeechNotice } from './SpeechNotice';
 import { SpeechPrompt } from './SpeechPrompt';
 import { SpeechScoreCard } from './SpeechScoreCard';
@@ -31,7 +29,6 @@ export function SpeakScreen({ route }: StaticScreenProps<Props>) {
 function SpeechCheck({ phraseId }: Props) {
   const t = useTranslator();
   const navigation = useNavigation();
-  const { device } = useServices();
   const { testLevel, testLanguage } = useProfile();
   const isCompact = useIsCompact();
   const scrollView = useRef<ScrollView>(null);
@@ -39,7 +36,6 @@ function SpeechCheck({ phraseId }: Props) {
   const { state, toggleListening } = useSpeechCheck(phrase, testLanguage);
   const { status } = state;
   const hasFeedback = status !== 'ready' && status !== 'listening';
-  const isPassed = status === 'scored' && state.result.passed;
 
   const meanings = getMeanings(testLevel, 'learner_says');
   const index = meanings.indexOf(meaning);
@@ -75,28 +71,12 @@ function SpeechCheck({ phraseId }: Props) {
     </Header>
   );
   const footer = (
-    <>
-      {status === 'denied' && (
-        <Button
-          label={t('common.openSettings')}
-          onPress={() => device.openSystemSettings()}
-          testID="open-settings"
-        />
-      )}
-      {status !== 'denied' && status !== 'unavailable' && (
-        <MicrophoneButton
-          isListening={status === 'listening'}
-          isRetry={hasFeedback && !isPassed}
-          onPress={toggleListening}
-        />
-      )}
-      <Button
-        variant={isPassed || status === 'unavailable' ? 'primary' : 'secondary'}
-        label={t(nextPhraseId === undefined ? 'common.done' : 'speech.nextPhrase')}
-        onPress={openNextPhrase}
-        testID="next-phrase"
-      />
-    </>
+    <SpeechFooter
+      state={state}
+      isLastPhrase={nextPhraseId === undefined}
+      onMicrophonePress={toggleListening}
+      onNextPress={openNextPhrase}
+    />
   );
 
   return (

@@ -33,7 +33,7 @@ export function SpeechScoreCard({ result, transcript, language }: Props) {
   return (
     <RiseIn testID="speech-score" style={[styles.card, { backgroundColor: theme[accent].tint }]}>
       <View style={styles.summary}>
-        <ProgressRing ratio={score} size={60} strokeWidth={6} color={theme[accent].fill}>
+        <ProgressRing ratio={score} size={64} strokeWidth={6} color={theme[accent].fill}>
           <AppText variant="small" weight="bold" language="en" maxFontSizeMultiplier={1}>
             {`${Math.round(score * 100)}%`}
           </AppText>
