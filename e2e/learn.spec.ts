@@ -1,4 +1,9 @@
-import { getControl, tapControls, updateSettings } from '../scripts/automation/previewPage';
+import {
+  getControl,
+  PHONE_VIEWPORTS,
+  tapControls,
+  updateSettings,
+} from '../scripts/automation/previewPage';
 import { REPEAT_REQUEST_PHRASE_ID } from '../src/data/content';
 import {
   expectAnnouncement,
@@ -110,5 +115,17 @@ test.describe('Learn', { tag: '@large-text' }, () => {
     await audit('test-day-step');
     await tapControls(page, 'examiner-card');
     await audit('examiner-card');
+  });
+});
+
+test.describe('speak-and-check on a short phone', () => {
+  test.use({ viewport: PHONE_VIEWPORTS.small });
+
+  test('the phrase stays in view above its score', async ({ page, launchApp }) => {
+    await launchApp({ settings: { transcript: 'could you repeat that please' } });
+    await tapControls(page, 'tab-learn', 'phrases-you-say', REPEAT_REQUEST_PHRASE_ID, 'microphone');
+
+    await expect(getControl(page, 'speech-score')).toBeInViewport({ ratio: 1 });
+    await expect(getText(page, /^Say this$/)).toBeInViewport({ ratio: 1 });
   });
 });

@@ -76,6 +76,7 @@ export const TAB_SCENES: Scene[] = [
       typeText('search', '401'),
       captureScreen('search-number'),
       tapTestIds('clear-search', 'section-turns'),
+      tapFirst(/^star$/),
       captureScreen('section'),
       tapFirst(/^phrase-/),
       captureScreen('phrase', 2),

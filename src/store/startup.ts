@@ -22,7 +22,7 @@ export async function startApp(
   try {
     const profile = await readProfile(services);
     language = profile.interfaceLanguage;
-    // Without its fonts the app still starts, in the system font and with most icons missing.
+    // Without its fonts the app still starts, with system text and a box for each icon glyph.
     await loadFonts(profile.onboarded ? [language, profile.meaningLanguage] : [language]).catch(
       (error: unknown) => services.crashReporter.reportError(error),
     );

@@ -68,5 +68,8 @@ export function getLineHeight(language: Language, fontSize: number): number {
 export async function loadFonts(languages: readonly Language[]): Promise<void> {
   const typefaces = new Set<Typeface>(['Inter', ...languages.map(getTypeface)]);
   const textFonts = [...typefaces].map((typeface) => FONT_SOURCES[typeface]);
-  await Promise.all([ICON_FONT, ...textFonts].map((sources) => loadAsync(sources)));
+  const loads = [ICON_FONT, ...textFonts].map((sources) => loadAsync(sources));
+  // Text that is drawn before its font arrives keeps the system font, so a failure waits for the rest.
+  await Promise.allSettled(loads);
+  await Promise.all(loads);
 }

@@ -27,6 +27,22 @@ test('loads the icon font, Inter and only the fonts of the given languages', asy
   ]);
 });
 
+test('rejects for a failed font only after the other fonts have loaded', async () => {
+  const error = new Error('Unreadable font');
+  let isIconFontLoaded = false;
+  jest
+    .mocked(loadAsync)
+    .mockImplementationOnce(async () => {
+      await new Promise((resolve) => setTimeout(resolve));
+      isIconFontLoaded = true;
+    })
+    .mockRejectedValueOnce(error);
+
+  await expect(loadFonts(['en'])).rejects.toBe(error);
+
+  expect(isIconFontLoaded).toBe(true);
+});
+
 test.each(INTERFACE_LANGUAGES)('every weight of %s maps to a loaded family', async (language) => {
   const families = WEIGHTS.map((weight) => getFontFamily(language, weight));
 

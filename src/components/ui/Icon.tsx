@@ -1,6 +1,6 @@
 import CODE_POINTS from 'lucide-static/font/codepoints.json';
 // eslint-disable-next-line @typescript-eslint/no-restricted-imports -- a glyph, not readable text
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
 import { getDirection } from '../../domain/languages';
 import { useInterfaceLanguage } from '../../i18n/LanguageContext';
@@ -35,16 +35,14 @@ const getGlyphStyle = createCachedStyle((size: number, color: string) => ({
 export function Icon({ icon, size = 20, color = 'default', isDirectional }: Props) {
   const tint = getTextColor(useTheme(), color);
   const isRightToLeft = getDirection(useInterfaceLanguage()) === 'rtl';
-  if (isPathIconName(icon)) return <PathIcon icon={icon} size={size} color={tint} />;
-  return (
-    <Text
-      aria-hidden
-      allowFontScaling={false}
-      style={[getGlyphStyle(size, tint), isDirectional && isRightToLeft && styles.flipped]}
-    >
+  const shape = isPathIconName(icon) ? (
+    <PathIcon icon={icon} size={size} color={tint} />
+  ) : (
+    <Text aria-hidden allowFontScaling={false} style={getGlyphStyle(size, tint)}>
       {String.fromCodePoint(CODE_POINTS[icon])}
     </Text>
   );
+  return isDirectional && isRightToLeft ? <View style={styles.flipped}>{shape}</View> : shape;
 }
 
 const styles = StyleSheet.create({

@@ -1,10 +1,12 @@
+import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { palette } from '../../theme/tokens';
 
-// Lucide shapes that are not taken from its font. The font has no filled shapes, and the marks
-// for right and wrong must stay legible when a font fails to load.
+// Lucide shapes that are not taken from its font. The font has no filled shapes, and Back,
+// Close and the marks for right and wrong must stay legible when a font fails to load.
 const SHAPES = {
+  'chevron-left': { d: 'm15 18-6-6 6-6', fill: 'none' },
   check: { d: 'M20 6 9 17l-5-5', fill: 'none' },
   x: { d: 'M18 6 6 18M6 6l12 12', fill: 'none' },
   'square-filled': {
@@ -27,7 +29,7 @@ type Props = { icon: PathIconName; size: number; color: string };
 
 export function PathIcon({ icon, size, color }: Props) {
   return (
-    <Svg width={size} height={size} viewBox="0 0 24 24" color={color} style={{ flexShrink: 0 }}>
+    <Svg width={size} height={size} viewBox="0 0 24 24" color={color} style={styles.icon}>
       <Path
         {...SHAPES[icon]}
         stroke={color}
@@ -38,3 +40,7 @@ export function PathIcon({ icon, size, color }: Props) {
     </Svg>
   );
 }
+
+const styles = StyleSheet.create({
+  icon: { flexShrink: 0 },
+});
