@@ -20,6 +20,7 @@ const layerZones = LAYERS.slice(1).map((directories, index) => ({
 }));
 
 const restrictedImports = [
+  { name: 'lucide-react-native', message: 'Import icons/<name>.' },
   { name: 'react-i18next', importNames: ['useTranslation'], message: 'Use useTranslator.' },
   { name: '@expo-google-fonts/inter', message: 'Import one weight.' },
   {

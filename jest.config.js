@@ -8,6 +8,7 @@ const UNTRANSPILED_PACKAGES = [
   'expo',
   '@expo',
   'fluentui-emoji',
+  'lucide-react-native',
   'lucide-static',
   'standard-navigation',
 ];
@@ -32,6 +33,7 @@ module.exports = {
       roots: ['<rootDir>/test'],
       testMatch: ['**/*.test.tsx', '**/test/adapters/**/*.test.ts'],
       setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/setup.ts'],
+      transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
     },
   ],

@@ -8,9 +8,9 @@ import { createCachedStyle } from '../../theme/createCachedStyle';
 import { ICON_FONT_FAMILY } from '../../theme/fonts';
 import { useTheme } from '../../theme/ThemeContext';
 import { getTextColor, type TextColor } from './AppText';
-import { isPathIconName, PathIcon, type PathIconName } from './PathIcon';
+import { isSvgIconName, SvgIcon, type SvgIconName } from './SvgIcon';
 
-export type IconName = keyof typeof CODE_POINTS | PathIconName;
+export type IconName = keyof typeof CODE_POINTS | SvgIconName;
 
 type Props = {
   icon: IconName;
@@ -35,8 +35,8 @@ const getGlyphStyle = createCachedStyle((size: number, color: string) => ({
 export function Icon({ icon, size = 20, color = 'default', isDirectional }: Props) {
   const tint = getTextColor(useTheme(), color);
   const isRightToLeft = getDirection(useInterfaceLanguage()) === 'rtl';
-  const shape = isPathIconName(icon) ? (
-    <PathIcon icon={icon} size={size} color={tint} />
+  const shape = isSvgIconName(icon) ? (
+    <SvgIcon icon={icon} size={size} color={tint} />
   ) : (
     <Text aria-hidden allowFontScaling={false} style={getGlyphStyle(size, tint)}>
       {String.fromCodePoint(CODE_POINTS[icon])}
